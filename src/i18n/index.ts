@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
 
@@ -11,9 +12,9 @@ declare module 'i18next' {
   }
 }
 
-const i18n = createInstance();
+export const i18n = createInstance();
 
-void i18n.init({
+void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
@@ -21,4 +22,5 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** For code outside components. Components call `useTranslation`. */
 export const { t } = i18n;

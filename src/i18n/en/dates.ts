@@ -1,1 +1,27 @@
-export const dates = {} as const;
+export const dates = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count}} days ago',
+  minutes: '{{count, number}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  timeRange: '{{start}}–{{end}}',
+  timeRangePastMidnight: '{{start}}–{{end}} +1',
+  // Luxon format tokens.
+  patterns: {
+    short: 'ccc d LLL',
+    shortWithYear: 'ccc d LLL yyyy',
+    long: 'cccc, d LLLL',
+    longWithYear: 'cccc, d LLLL yyyy',
+    dayMonth: 'd LLLL',
+    dayMonthYear: 'd LLLL yyyy',
+    dayShortMonth: 'd LLL',
+    monthYear: 'LLLL yyyy',
+    weekday: 'cccc',
+    weekdayShort: 'ccc',
+    weekdayNarrow: 'ccccc',
+    time12h: 'h:mm a',
+  },
+} as const;

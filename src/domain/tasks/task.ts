@@ -76,6 +76,10 @@ export interface OneTimeTask extends TaskFields {
   completedAt: IsoInstant | null;
 }
 
+export interface CompletedTodo extends OneTimeTask {
+  completedAt: IsoInstant;
+}
+
 export type Task = RepeatingTask | OneTimeTask;
 export type TaskKind = Task['kind'];
 
@@ -85,6 +89,15 @@ export function isRepeatingTask(task: Task): task is RepeatingTask {
 
 export function isOneTimeTask(task: Task): task is OneTimeTask {
   return task.kind === 'oneTime';
+}
+
+export function isCompletedTodo(task: Task): task is CompletedTodo {
+  return task.completedAt !== null;
+}
+
+/** Counts code points, so that an emoji outside the basic plane counts once. */
+export function countCharacters(text: string): number {
+  return [...text].length;
 }
 
 /** Returns a daily recurrence; `overrides` selects another mode. */

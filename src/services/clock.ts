@@ -1,0 +1,5 @@
+export interface Clock {
+  getEpochMs(): number;
+}
+
+export const systemClock: Clock = { getEpochMs: () => Date.now() };

@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+/** Returns the CHROMIUM_PATH environment variable, or else the first Chromium on PATH. */
+export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+
+  const executablePath = PATH.split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidatePath) => existsSync(candidatePath));
+  if (!executablePath) {
+    throw new Error(`PATH contains none of ${EXECUTABLE_NAMES.join(', ')}. Set CHROMIUM_PATH.`);
+  }
+  return executablePath;
+}

@@ -1,4 +1,5 @@
 import type { IsoInstant } from '../dates/zonedTime';
+import type { Settings } from '../settings/settings';
 
 export const TIMER_PHASES = ['focus', 'short', 'long'] as const;
 export const TIMER_STATUSES = ['idle', 'running', 'paused'] as const;
@@ -20,4 +21,9 @@ export interface TimerState {
   /** Applies while `idle` or `paused`; a running timer is computed from `endsAt`. */
   remainingSec: number;
   scheduledNotificationId: string | null;
+}
+
+export function getPhaseLengthMin(phase: TimerPhase, settings: Settings): number {
+  const { focusMin, shortBreakMin, longBreakMin } = settings;
+  return { focus: focusMin, short: shortBreakMin, long: longBreakMin }[phase];
 }

@@ -49,7 +49,7 @@ export function removeTaskMarks(history: History, taskId: string): History {
 }
 
 /** Deletes `task` with its marks and snoozes, and unlinks its focus sessions and the timer. */
-export function deleteTask(
+export function removeTaskAndHistory(
   data: PlannerData,
   task: Task,
 ): { data: PlannerData; deletedTask: DeletedTask } {

@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+
+import { TIMER_PHASES, TIMER_STATUSES } from '../../domain/focus/timerState';
+import { countSchema, dateSchema, idSchema, instantSchema } from './primitives';
+
+const occurrenceEntries = { taskId: idSchema, date: dateSchema };
+
+export const completionSchema = v.object({
+  id: idSchema,
+  ...occurrenceEntries,
+  completedAt: instantSchema,
+});
+
+export const skipSchema = v.object(occurrenceEntries);
+
+export const snoozeSchema = v.object({ ...occurrenceEntries, fireAt: instantSchema });
+
+export const focusSessionSchema = v.object({
+  id: idSchema,
+  taskId: v.nullish(idSchema, null),
+  phase: v.picklist(TIMER_PHASES),
+  plannedMin: countSchema,
+  actualSec: countSchema,
+  date: v.optional(dateSchema),
+  startedAt: instantSchema,
+  endedAt: instantSchema,
+  completed: v.boolean(),
+});
+
+export const timerStateSchema = v.pipe(
+  v.object({
+    status: v.picklist(TIMER_STATUSES),
+    phase: v.picklist(TIMER_PHASES),
+    intervalIndex: countSchema,
+    taskId: v.nullish(idSchema, null),
+    plannedMin: v.optional(v.pipe(countSchema, v.minValue(1))),
+    startedAt: v.nullish(instantSchema, null),
+    endsAt: v.nullish(instantSchema, null),
+    remainingSec: countSchema,
+    scheduledNotificationId: v.nullish(v.string(), null),
+  }),
+  v.check(({ status, endsAt }) => status !== 'running' || endsAt !== null),
+);

@@ -1,0 +1,94 @@
+import * as v from 'valibot';
+
+import {
+  countCharacters,
+  DAY_OF_MONTH_RANGE,
+  DURATION_RANGE_MIN,
+  EVERY_N_DAYS_RANGE,
+  MAX_NOTES_LENGTH,
+  MAX_TITLE_LENGTH,
+  REMINDER_OFFSET_RANGE_MIN,
+  type Task,
+  TASK_COLORS,
+} from '../../domain/tasks/task';
+import {
+  createIntegerSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  timeSchema,
+  weekdaySchema,
+} from './primitives';
+
+const weekdaysSchema = v.array(weekdaySchema);
+const everyNDaysSchema = createIntegerSchema(EVERY_N_DAYS_RANGE);
+const dayOfMonthSchema = createIntegerSchema(DAY_OF_MONTH_RANGE);
+
+/** A parameter is validated only in the mode that uses it. */
+const recurrenceEntries = {
+  weekdays: v.fallback(weekdaysSchema, () => []),
+  everyNDays: v.fallback(everyNDaysSchema, EVERY_N_DAYS_RANGE.min),
+  dayOfMonth: v.fallback(dayOfMonthSchema, DAY_OF_MONTH_RANGE.min),
+  startDate: dateSchema,
+};
+
+const recurrenceSchema = v.variant('mode', [
+  v.object({ mode: v.literal('daily'), ...recurrenceEntries }),
+  v.object({
+    mode: v.literal('weekdays'),
+    ...recurrenceEntries,
+    weekdays: v.pipe(weekdaysSchema, v.nonEmpty()),
+  }),
+  v.object({ mode: v.literal('interval'), ...recurrenceEntries, everyNDays: everyNDaysSchema }),
+  v.object({ mode: v.literal('monthly'), ...recurrenceEntries, dayOfMonth: dayOfMonthSchema }),
+]);
+
+const scheduleEntries = { recurrence: recurrenceSchema, paused: v.optional(v.boolean(), false) };
+
+const scheduleHistorySchema = v.pipe(
+  v.array(v.object({ ...scheduleEntries, endDate: dateSchema })),
+  v.checkItems((period, index, periods) => period.endDate > (periods[index - 1]?.endDate ?? '')),
+);
+
+function createTextSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check((text) => text.length <= maxLength || countCharacters(text) <= maxLength),
+  );
+}
+
+const taskEntries = {
+  id: idSchema,
+  title: v.pipe(createTextSchema(MAX_TITLE_LENGTH), v.regex(/\S/)),
+  notes: v.nullish(createTextSchema(MAX_NOTES_LENGTH), ''),
+  startTime: v.nullish(timeSchema, null),
+  durationMin: v.nullish(createIntegerSchema(DURATION_RANGE_MIN), null),
+  reminderEnabled: v.optional(v.boolean(), false),
+  reminderOffsetMin: v.nullish(createIntegerSchema(REMINDER_OFFSET_RANGE_MIN), 0),
+  alarm: v.optional(v.boolean(), false),
+  color: v.fallback(v.picklist(TASK_COLORS), TASK_COLORS[0]),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+};
+
+/** A field that does not apply to the task's kind. */
+const unusedFieldSchema = v.fallback(v.null(), null);
+
+export const taskSchema: v.GenericSchema<unknown, Task> = v.variant('kind', [
+  v.object({
+    ...taskEntries,
+    ...scheduleEntries,
+    kind: v.literal('repeating'),
+    scheduleHistory: v.optional(scheduleHistorySchema, () => []),
+    date: unusedFieldSchema,
+    completedAt: unusedFieldSchema,
+  }),
+  v.object({
+    ...taskEntries,
+    kind: v.literal('oneTime'),
+    recurrence: unusedFieldSchema,
+    paused: v.fallback(v.literal(false), false),
+    date: v.nullish(dateSchema, null),
+    completedAt: v.nullish(instantSchema, null),
+  }),
+]);

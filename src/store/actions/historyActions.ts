@@ -1,0 +1,63 @@
+import type { IsoMonth } from '../../domain/dates/calendar';
+import { mergeSegment, readSegment, type StoredData } from '../../storage/loadData';
+import { listUnloadedSegments, type Segment } from '../../storage/manifest';
+import type { ParsedRecords } from '../../storage/recordLists';
+import type { StorageContext } from '../../storage/storageContext';
+import type { AppContext } from '../appContext';
+
+/** As a `startMonth`, selects the whole history. */
+export const ALL_MONTHS: IsoMonth = '';
+
+/** Each batch is one storage job and one state update, so a save waits for one batch at most. */
+const SEGMENTS_PER_BATCH = 6;
+
+/** Reads `segments`, and returns a function that merges them. Call inside a storage job. */
+export async function readSegments(
+  { services }: AppContext,
+  storage: StorageContext,
+  segments: Segment[],
+): Promise<(stored: StoredData) => StoredData> {
+  const contents: (ParsedRecords | null)[] = [];
+  for (const { key } of segments) {
+    try {
+      contents.push(await readSegment(storage, key));
+    } catch (error) {
+      services.logger.logError(`Reading segment ${key} failed.`, error);
+      contents.push(null);
+    }
+  }
+  return (stored) =>
+    segments.reduce(
+      (merged, segment, index) => mergeSegment(merged, segment, contents[index] ?? null),
+      stored,
+    );
+}
+
+function loadNextBatch(context: AppContext, startMonth: IsoMonth): Promise<void> {
+  const { store } = context;
+  return context.runStorageJob(async (storage) => {
+    const segments = listUnloadedSegments(store.getState().manifest, startMonth);
+    if (segments.length === 0) return;
+    const merge = await readSegments(context, storage, segments.slice(0, SEGMENTS_PER_BATCH));
+    store.setState((state) => {
+      const { data, manifest } = merge(state);
+      // Loading is not a change, so it must not cause a save.
+      return { data, manifest, savedData: state.data === state.savedData ? data : state.savedData };
+    });
+  });
+}
+
+/** Loads the segments of `startMonth` and later, newest first. A failed one is marked unreadable. */
+export async function loadHistory(context: AppContext, startMonth = ALL_MONTHS): Promise<void> {
+  const { store } = context;
+  const countUnloaded = (): number =>
+    listUnloadedSegments(store.getState().manifest, startMonth).length;
+  const segmentCount = countUnloaded();
+  if (segmentCount === 0) return;
+
+  while (countUnloaded() > 0) {
+    store.setState({ historyLoadProgress: Math.max(0, 1 - countUnloaded() / segmentCount) });
+    await loadNextBatch(context, startMonth);
+  }
+  store.setState({ historyLoadProgress: null });
+}

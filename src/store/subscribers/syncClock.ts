@@ -1,0 +1,27 @@
+import { MS_PER_MINUTE } from '../../domain/dates/calendar';
+import { type AppContext, refreshNow } from '../appContext';
+
+/**
+ * Keeps `now` and `isForeground` current, which covers midnight and time zone changes. No timer
+ * runs in the background. Returns a function that stops it.
+ */
+export function startClockSync(context: AppContext): () => void {
+  let minuteTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleMinuteStart(): void {
+    const { epochMs } = refreshNow(context);
+    minuteTimer = setTimeout(handleMinuteStart, MS_PER_MINUTE - (epochMs % MS_PER_MINUTE));
+  }
+
+  const removeListener = context.services.appLifecycle.addForegroundListener((isForeground) => {
+    clearTimeout(minuteTimer);
+    if (isForeground) handleMinuteStart();
+    context.store.setState({ isForeground });
+  });
+  handleMinuteStart();
+
+  return () => {
+    removeListener();
+    clearTimeout(minuteTimer);
+  };
+}

@@ -16,6 +16,7 @@ export const SIZES = {
   taskRow: 62,
   menuRow: 52,
   button: 54,
+  chip: 38,
   iconTile: 34,
   checkbox: 28,
   border: 1,

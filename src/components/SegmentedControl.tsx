@@ -1,0 +1,86 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '../theme/appTheme';
+import { FIXED_SHAPE_FONT_SCALE, RADII, SIZES, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { TouchTarget } from './TouchTarget';
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: LucideIcon }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  isDisabled?: boolean;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Card role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const contentColor = isSelected ? 'onPrimary' : 'onSurfaceVariant';
+        return (
+          <TouchTarget
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            isDisabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View
+              // Keeps one native view whether or not the pill has a background.
+              collapsable={false}
+              style={[styles.pill, isSelected && { backgroundColor: colors.primary }]}
+            >
+              {option.icon && <Icon icon={option.icon} size="sm" color={contentColor} />}
+              <AppText
+                variant="control"
+                color={contentColor}
+                isCentered
+                maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </TouchTarget>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    padding: 0,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.full,
+  },
+  segment: { flex: 1, paddingVertical: SPACING.xs },
+  pill: {
+    flexGrow: 1,
+    minHeight: SIZES.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.full,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,130 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppTheme } from '../../theme/appTheme';
+import { FIXED_SHAPE_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { FormScrollView } from '../layout/FormScrollView';
+import { useEntranceStyle } from '../motion/useEntranceStyle';
+
+interface DialogProps {
+  title: string;
+  /** Called by the close button, the scrim, Android's back button and the escape gesture. */
+  onClose: () => void;
+  /** Pinned under the scrolling `children`. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open while mounted. A native modal window hides the screen behind it from screen readers. */
+export function Dialog({ title, onClose, footer, children }: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, shadows } = useAppTheme();
+  const entranceStyle = useEntranceStyle();
+  // The modal window is edge-to-edge like the app's window, so the app's insets apply to it.
+  const insets = useSafeAreaInsets();
+  const insetStyle = {
+    paddingTop: insets.top + SPACING.md,
+    paddingBottom: insets.bottom + SPACING.md,
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.scrim, opacity: entranceStyle.opacity },
+        ]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <View style={[styles.viewport, insetStyle]}>
+          <Animated.View
+            testID="dialog"
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.card,
+              entranceStyle,
+              {
+                backgroundColor: colors.surfaceElevated,
+                borderColor: colors.outlineVariant,
+                boxShadow: shadows.dialog,
+              },
+            ]}
+          >
+            <View style={styles.header}>
+              <AppText
+                role="heading"
+                aria-level={2}
+                variant="title"
+                maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                variant="plain"
+                color="onSurfaceVariant"
+                onPress={onClose}
+              />
+            </View>
+            <FormScrollView contentStyle={styles.body}>{children}</FormScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+          {/* The scrim target follows the card so that the card receives the initial focus. */}
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  viewport: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+  },
+  card: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.dialogMaxWidth,
+    paddingBottom: SPACING.page,
+    borderRadius: RADII.dialog,
+    borderWidth: SIZES.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: SPACING.sm,
+    paddingLeft: SPACING.page,
+    paddingRight: SPACING.sm,
+  },
+  title: { flex: 1, paddingVertical: SPACING.md },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.page },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.page },
+});

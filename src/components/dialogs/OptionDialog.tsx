@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '../../theme/appTheme';
+import { RADII, SIZES, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { Dialog } from './Dialog';
+
+interface OptionDialogProps<Value> {
+  title: string;
+  options: readonly { value: Value; label: string; hint?: string }[];
+  value: Value;
+  /** Followed by `onClose`. */
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+}
+
+export function OptionDialog<Value>({
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+}: OptionDialogProps<Value>): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <View role="radiogroup" aria-label={title} style={styles.list}>
+        {options.map((option, index) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={index}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => {
+                onSelect(option.value);
+                onClose();
+              }}
+              style={[styles.option, isSelected && { backgroundColor: colors.primaryContainer }]}
+            >
+              <View style={styles.text}>
+                <AppText variant="rowTitle" color={isSelected ? 'onPrimaryContainer' : 'onSurface'}>
+                  {option.label}
+                </AppText>
+                {option.hint !== undefined && (
+                  <AppText
+                    variant="detail"
+                    color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+                  >
+                    {option.hint}
+                  </AppText>
+                )}
+              </View>
+              {isSelected && <Icon icon={Check} color="onPrimaryContainer" isBold />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The option labels align with the dialog title.
+  list: { gap: SPACING.xxs, marginHorizontal: -SPACING.md },
+  option: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.field,
+  },
+  text: { flex: 1 },
+});

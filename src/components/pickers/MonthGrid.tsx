@@ -1,0 +1,108 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  addDays,
+  addMonths,
+  DAYS_PER_WEEK,
+  getMonthStartDate,
+  getWeekStartDate,
+  type IsoDate,
+  type IsoMonth,
+  listDates,
+  listWeekdays,
+  toIsoMonth,
+} from '../../domain/dates/calendar';
+import { formatDate, formatWeekday } from '../../i18n/format';
+import { FIXED_SHAPE_FONT_SCALE, SIZES, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+/** Every month has six rows, so paging never moves the arrows. */
+const WEEK_COUNT = 6;
+
+interface MonthGridProps {
+  month: IsoMonth;
+  onMonthChange: (month: IsoMonth) => void;
+  weekStart: number;
+  minMonth?: IsoMonth;
+  maxMonth?: IsoMonth;
+  /** Called for the dates of `month` only. The result stretches to the width of its cell. */
+  renderDay: (date: IsoDate) => ReactNode;
+}
+
+function listWeeks(month: IsoMonth, weekStart: number): IsoDate[][] {
+  const firstDate = getWeekStartDate(getMonthStartDate(month), weekStart);
+  return Array.from({ length: WEEK_COUNT }, (_, weekIndex) =>
+    listDates(addDays(firstDate, weekIndex * DAYS_PER_WEEK), DAYS_PER_WEEK),
+  );
+}
+
+export function MonthGrid({
+  month,
+  onMonthChange,
+  weekStart,
+  minMonth,
+  maxMonth,
+  renderDay,
+}: MonthGridProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <View style={styles.header}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.calendar.previousMonth')}
+          variant="plain"
+          color="primary"
+          isDisabled={minMonth !== undefined && month <= minMonth}
+          onPress={() => onMonthChange(addMonths(month, -1))}
+        />
+        <AppText aria-live="polite" variant="cardTitle" isCentered style={styles.column}>
+          {formatDate(getMonthStartDate(month), 'monthYear')}
+        </AppText>
+        <IconButton
+          icon={ChevronRight}
+          label={t('common.calendar.nextMonth')}
+          variant="plain"
+          color="primary"
+          isDisabled={maxMonth !== undefined && month >= maxMonth}
+          onPress={() => onMonthChange(addMonths(month, 1))}
+        />
+      </View>
+      <View aria-hidden style={styles.weekdays}>
+        {listWeekdays(weekStart).map((weekday) => (
+          <AppText
+            key={weekday}
+            variant="tag"
+            color="onSurfaceVariant"
+            isCentered
+            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+            style={styles.column}
+          >
+            {formatWeekday(weekday, 'weekdayShort')}
+          </AppText>
+        ))}
+      </View>
+      {listWeeks(month, weekStart).map((dates) => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map((date) => (
+            <View key={date} style={styles.column}>
+              {toIsoMonth(date) === month && renderDay(date)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  weekdays: { flexDirection: 'row', paddingVertical: SPACING.xs },
+  week: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { FieldError } from '../FieldError';
+import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
+import type { Tone } from '../tones';
+import { Touchable } from '../Touchable';
+import { rowStyles } from './rowStyles';
+
+interface MenuRowProps {
+  icon: LucideIcon;
+  label: string;
+  value?: string;
+  /** Replaces the text of `value`, which stays in the accessible name. Must not be pressable. */
+  trailing?: ReactNode;
+  hint?: string;
+  error?: string | null;
+  tone?: Tone;
+  /** Makes the row a button with a chevron. */
+  onPress?: () => void;
+  isDisabled?: boolean;
+}
+
+export function MenuRow({
+  icon,
+  label,
+  value,
+  trailing,
+  hint,
+  error,
+  tone,
+  onPress,
+  isDisabled,
+}: MenuRowProps): ReactElement {
+  const { t } = useTranslation();
+  const accessibleName = value ? t('common.labelWithValue', { label, value }) : label;
+  const content = (
+    <>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.text}>
+        <View style={rowStyles.wrappingLine}>
+          <AppText variant="rowTitle" color={tone === 'error' ? 'error' : 'onSurface'}>
+            {label}
+          </AppText>
+          {trailing ?? (value ? <AppText color="onSurfaceVariant">{value}</AppText> : null)}
+        </View>
+        {hint !== undefined && (
+          <AppText variant="detail" color="onSurfaceVariant">
+            {hint}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <View>
+      {onPress ? (
+        <Touchable
+          aria-label={accessibleName}
+          accessibilityHint={hint}
+          isDisabled={isDisabled}
+          onPress={onPress}
+          style={rowStyles.row}
+        >
+          {content}
+          <View style={styles.chevron}>
+            <Icon icon={ChevronRight} size="sm" color="onSurfaceVariant" />
+          </View>
+        </Touchable>
+      ) : (
+        <View accessible style={rowStyles.row}>
+          {content}
+        </View>
+      )}
+      <FieldError message={error} style={rowStyles.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, paddingVertical: 10 },
+  chevron: { marginLeft: -6 },
+});

@@ -5,10 +5,11 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chro
 
 /** Returns the CHROMIUM_PATH environment variable, or else the first Chromium on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
-  const executablePath = PATH.split(path.delimiter)
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
+    .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) {

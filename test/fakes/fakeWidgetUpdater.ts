@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../src/domain/dates/calendar';
 import type { WidgetSnapshot } from '../../src/domain/widget/widgetSnapshot';
 import type { WidgetUpdater } from '../../src/services/widgetUpdater/widgetUpdater';
+import { createListenerSet } from './listenerSet';
 
 export interface FakeWidgetUpdater extends WidgetUpdater {
   /** Returns the snapshot that the widget would draw on `date`. */
@@ -11,19 +12,16 @@ export interface FakeWidgetUpdater extends WidgetUpdater {
 
 export function createFakeWidgetUpdater(): FakeWidgetUpdater {
   let storedSnapshots: WidgetSnapshot[] = [];
-  const listeners = new Set<() => void>();
+  const listeners = createListenerSet();
 
   return {
     async updateWidget(snapshots) {
       storedSnapshots = snapshots;
-      listeners.forEach((listener) => listener());
+      listeners.emit();
     },
     getSnapshot(date) {
       return storedSnapshots.find((snapshot) => snapshot.date === date) ?? null;
     },
-    addChangeListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addChangeListener: listeners.addListener,
   };
 }

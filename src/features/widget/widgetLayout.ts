@@ -4,7 +4,7 @@ import { FIXED_SHAPE_FONT_SCALE, RADII, SPACING } from '../../theme/tokens';
 const COMPACT_BELOW = { width: 250, height: 170 };
 const HEADER_HEIGHT = 22;
 const FOOTER_HEIGHT = 18;
-const ROW_HEIGHT_RANGE = { min: 24, max: 36 };
+const ROW_HEIGHT_RANGE = { min: 23, max: 36 };
 const PROGRESS_BAR_HEIGHT = 4;
 
 export interface WidgetSize {

@@ -21,6 +21,8 @@ export interface TimerState {
   /** Applies while `idle` or `paused`; a running timer is computed from `endsAt`. */
   remainingSec: number;
   scheduledNotificationId: string | null;
+  /** While `idle`, the previous phase if it ran to its end; absent after Skip. */
+  finishedPhase?: TimerPhase;
 }
 
 export function getPhaseLengthMin(phase: TimerPhase, settings: Settings): number {

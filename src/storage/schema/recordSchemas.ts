@@ -38,6 +38,7 @@ export const timerStateSchema = v.pipe(
     endsAt: v.nullish(instantSchema, null),
     remainingSec: countSchema,
     scheduledNotificationId: v.nullish(v.string(), null),
+    finishedPhase: v.optional(v.picklist(TIMER_PHASES)),
   }),
   v.check(({ status, endsAt }) => status !== 'running' || endsAt !== null),
 );

@@ -45,6 +45,13 @@ export function StatTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '30%', gap: SPACING.xxs, padding: 14, borderRadius: RADII.tile },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    gap: SPACING.xxs,
+    padding: 14,
+    paddingRight: SPACING.xs,
+    borderRadius: RADII.tile,
+  },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -40,6 +40,7 @@ export function TextField({
         aria-label={label}
         aria-invalid={Boolean(error)}
         multiline={variant === 'notes'}
+        numberOfLines={variant === 'notes' && !inputProps.value ? 1 : undefined}
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colors.onSurfaceVariant}
         // On iOS `selectionColor` also colors the caret; on Android it is an opaque highlight.

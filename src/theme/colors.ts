@@ -76,7 +76,8 @@ function createColorScheme(palette: Palette, task: ColorScheme['task']): ColorSc
     primaryMuted: withAlpha(palette.primary, 0.45),
     errorContainer: withAlpha(palette.error, 0.1),
     errorOutline: withAlpha(palette.error, 0.33),
-    warningContainer: withAlpha(palette.warning, 0.08),
+    // The light scheme's `warning` is brown, and its tint would look gray.
+    warningContainer: withAlpha(DARK_PALETTE.warning, 0.1),
     warningOutline: withAlpha(palette.warning, 0.33),
     outline: withAlpha(palette.onSurface, 0.24),
     track: withAlpha(palette.onSurface, 0.09),

@@ -54,6 +54,8 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
         <View style={[styles.viewport, insetStyle]}>
           <Animated.View
             testID="dialog"
+            // The card takes the initial focus instead of the close button.
+            tabIndex={-1}
             onAccessibilityEscape={onClose}
             style={[
               styles.card,
@@ -110,6 +112,8 @@ const styles = StyleSheet.create({
   },
   card: {
     zIndex: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     flexShrink: 1,
     width: '100%',
     maxWidth: SIZES.dialogMaxWidth,
@@ -121,6 +125,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
     paddingLeft: SPACING.page,
     paddingRight: SPACING.sm,
   },

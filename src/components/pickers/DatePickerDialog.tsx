@@ -72,11 +72,12 @@ export function DatePickerDialog({
           month={month}
           onMonthChange={setMonth}
           weekStart={weekStart}
-          renderDay={(date) => (
+          renderDay={(date, isInMonth) => (
             <DayCell
               date={date}
               isSelected={date === value}
               isToday={date === today}
+              isInMonth={isInMonth}
               onPress={() => selectDate(date)}
             />
           )}

@@ -12,12 +12,19 @@ interface DayCellProps {
   date: IsoDate;
   isSelected: boolean;
   isToday: boolean;
+  isInMonth: boolean;
   onPress: () => void;
 }
 
-export function DayCell({ date, isSelected, isToday, onPress }: DayCellProps): ReactElement {
+export function DayCell({
+  date,
+  isSelected,
+  isToday,
+  isInMonth,
+  onPress,
+}: DayCellProps): ReactElement {
   const { colors } = useAppTheme();
-  const unselectedColor = isToday ? 'primary' : 'onSurface';
+  const unselectedColor = isInMonth ? 'onSurface' : 'onSurfaceVariant';
   return (
     <TouchTarget
       role="radio"
@@ -34,7 +41,7 @@ export function DayCell({ date, isSelected, isToday, onPress }: DayCellProps): R
         ]}
       >
         <AppText
-          variant="control"
+          variant={isInMonth ? 'control' : 'detail'}
           color={isSelected ? 'onPrimary' : unselectedColor}
           maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
         >

@@ -30,8 +30,8 @@ interface MonthGridProps {
   weekStart: number;
   minMonth?: IsoMonth;
   maxMonth?: IsoMonth;
-  /** Called for the dates of `month` only. The result stretches to the width of its cell. */
-  renderDay: (date: IsoDate) => ReactNode;
+  /** Also called for the dates that fill the first and last weeks. */
+  renderDay: (date: IsoDate, isInMonth: boolean) => ReactNode;
 }
 
 function listWeeks(month: IsoMonth, weekStart: number): IsoDate[][] {
@@ -91,7 +91,7 @@ export function MonthGrid({
         <View key={dates[0]} style={styles.week}>
           {dates.map((date) => (
             <View key={date} style={styles.column}>
-              {toIsoMonth(date) === month && renderDay(date)}
+              {renderDay(date, toIsoMonth(date) === month)}
             </View>
           ))}
         </View>

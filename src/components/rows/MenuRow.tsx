@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
@@ -11,6 +11,9 @@ import { IconTile } from '../IconTile';
 import type { Tone } from '../tones';
 import { Touchable } from '../Touchable';
 import { rowStyles } from './rowStyles';
+
+/** A value that would leave the label less than this width moves under it. */
+const LABEL_MIN_WIDTH = 96;
 
 interface MenuRowProps {
   icon: LucideIcon;
@@ -38,13 +41,18 @@ export function MenuRow({
   isDisabled,
 }: MenuRowProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const accessibleName = value ? t('common.labelWithValue', { label, value }) : label;
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.text}>
         <View style={rowStyles.wrappingLine}>
-          <AppText variant="rowTitle" color={tone === 'error' ? 'error' : 'onSurface'}>
+          <AppText
+            variant="rowTitle"
+            color={tone === 'error' ? 'error' : 'onSurface'}
+            style={[styles.label, { flexBasis: LABEL_MIN_WIDTH * fontScale }]}
+          >
             {label}
           </AppText>
           {trailing ?? (value ? <AppText color="onSurfaceVariant">{value}</AppText> : null)}
@@ -85,5 +93,6 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: 10 },
+  label: { flexGrow: 1, flexShrink: 1 },
   chevron: { marginLeft: -6 },
 });

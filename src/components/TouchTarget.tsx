@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { OPACITY, SIZES } from '../theme/tokens';
+import { SwipeActiveContext } from './SwipeActiveContext';
 
 interface TouchTargetProps extends Omit<PressableProps, 'style' | 'disabled' | 'onPress'> {
   onPress: () => void;
@@ -22,12 +23,15 @@ export function TouchTarget({
   style,
   ...pressableProps
 }: TouchTargetProps): ReactElement {
+  const isSwipeActive = useContext(SwipeActiveContext);
   return (
     <Pressable
       role="button"
       {...pressableProps}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        if (!isSwipeActive) onPress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

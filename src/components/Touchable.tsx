@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useAppTheme } from '../theme/appTheme';
 import type { ColorToken } from '../theme/colors';
 import { OPACITY } from '../theme/tokens';
+import { SwipeActiveContext } from './SwipeActiveContext';
 
 type OverriddenProp = 'style' | 'disabled' | 'onPress' | 'onLongPress' | 'onPressIn' | 'onPressOut';
 
@@ -27,6 +28,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const { colors } = useAppTheme();
+  const isSwipeActive = useContext(SwipeActiveContext);
   return (
     <TouchableRipple
       role="button"
@@ -34,7 +36,9 @@ export function Touchable({
       borderless
       rippleColor={colors[pressedColor]}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        if (!isSwipeActive) onPress();
+      }}
       style={[style, isDisabled && styles.disabled]}
     >
       {/* TouchableRipple accepts exactly one child. */}

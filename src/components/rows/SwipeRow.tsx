@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
+import { type ReactElement, type ReactNode, useContext, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 
@@ -8,6 +8,7 @@ import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { NativeDriverContext } from '../motion/NativeDriverContext';
+import { SwipeActiveContext } from '../SwipeActiveContext';
 import { type Tone, TONES } from '../tones';
 
 const ACTION_MIN_WIDTH = 104;
@@ -46,6 +47,7 @@ export function SwipeRow({ leftAction, rightAction, children }: SwipeRowProps): 
   const { colors } = useAppTheme();
   const useNativeDriver = useContext(NativeDriverContext);
   const swipeableRef = useRef<Swipeable>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function triggerAction(side: 'left' | 'right'): void {
     swipeableRef.current?.close();
@@ -62,10 +64,12 @@ export function SwipeRow({ leftAction, rightAction, children }: SwipeRowProps): 
       rightThreshold={TRIGGER_DISTANCE}
       renderLeftActions={leftAction && (() => <ActionPanel action={leftAction} />)}
       renderRightActions={rightAction && (() => <ActionPanel action={rightAction} />)}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={triggerAction}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      {children}
+      <SwipeActiveContext value={isSwiping}>{children}</SwipeActiveContext>
     </Swipeable>
   );
 }

@@ -2,22 +2,42 @@ import type { FileExchange, PickedFile } from '../../src/services/fileExchange/f
 
 export interface FakeFileExchange extends FileExchange {
   savedFiles: { name: string; text: string }[];
+  /** True from `saveFile` until `deleteSharedCopy`, as on Android. */
+  hasSharedCopy: boolean;
+  /** True from `pickFile` until `release`, as on iOS. */
+  hasPickedCopy: boolean;
   /** Sets the file that the user picks next. Without one, the user cancels the picker. */
-  setPickedFile(name: string, content: string | Uint8Array, sizeBytes?: number): void;
+  setPickedFile(content: string | Uint8Array, overrides?: Partial<PickedFile>): void;
 }
 
 export function createFakeFileExchange(): FakeFileExchange {
-  const savedFiles: FakeFileExchange['savedFiles'] = [];
   let pickedFile: PickedFile | null = null;
-  return {
-    savedFiles,
-    setPickedFile(name, content, sizeBytes) {
+  const fileExchange: FakeFileExchange = {
+    savedFiles: [],
+    hasSharedCopy: false,
+    hasPickedCopy: false,
+    setPickedFile(content, overrides) {
       const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-      pickedFile = { name, sizeBytes: sizeBytes ?? bytes.length, readBytes: async () => bytes };
+      pickedFile = {
+        sizeBytes: bytes.length,
+        readBytes: async () => bytes,
+        release() {
+          fileExchange.hasPickedCopy = false;
+        },
+        ...overrides,
+      };
     },
     async saveFile(name, text) {
-      savedFiles.push({ name, text });
+      fileExchange.savedFiles.push({ name, text });
+      fileExchange.hasSharedCopy = true;
     },
-    pickFile: async () => pickedFile,
+    async pickFile() {
+      fileExchange.hasPickedCopy = pickedFile !== null;
+      return pickedFile;
+    },
+    deleteSharedCopy() {
+      fileExchange.hasSharedCopy = false;
+    },
   };
+  return fileExchange;
 }

@@ -1,13 +1,23 @@
+/** It has no name: Android's picker returns a document id in its position. */
 export interface PickedFile {
-  name: string;
-  /** Known before the content is read, so that an oversized file can be refused at once. */
+  /**
+   * Known before the content is read, so that an oversized file can be refused at once. It is 0 if
+   * the file's provider does not report a size.
+   */
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
+  /** Deletes the copy that the picker made, if it made one. */
+  release(): void;
 }
 
 export interface FileExchange {
-  /** Offers a JSON file to the user through the system's share sheet. */
+  /**
+   * Offers a JSON file to the user through the system's share sheet. Resolves when the sheet
+   * closes, also if the user chose no destination: expo-sharing does not report that.
+   */
   saveFile(fileName: string, text: string): Promise<void>;
   /** Resolves to null if the user cancels the system's file picker. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the copy that `saveFile` left for the receiving app. */
+  deleteSharedCopy(): void;
 }

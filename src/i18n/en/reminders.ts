@@ -1,1 +1,34 @@
-export const reminders = {} as const;
+export const reminders = {
+  banner: {
+    title: 'Notifications are off',
+    message: 'Reminders and timer alerts can’t reach you.',
+  },
+  openSystemSettings: 'Open system settings',
+  startsNow: 'Starts now, at {{time}}',
+  startsLater: 'Starts in {{duration}}, at {{time}}',
+  snoozed: 'Snoozed · Planned for {{time}}',
+  renewal: {
+    title: 'Open Dayrung to keep your reminders coming',
+    body: 'A task is coming up, and its reminder isn’t set yet.',
+  },
+  phaseFinished: {
+    focus: 'Focus finished',
+    short: 'Break finished',
+    long: 'Long break finished',
+  },
+  nextPhase: {
+    focus: 'Time to focus',
+    short: 'Time for a short break',
+    long: 'Time for a long break',
+  },
+  actions: {
+    done: 'Done',
+    snooze: 'Snooze {{minutes}} min',
+  },
+  channels: {
+    plain: 'Reminders without vibration',
+    plainVibrating: 'Reminders',
+    alarm: 'Alarms without vibration',
+    alarmVibrating: 'Alarms',
+  },
+} as const;

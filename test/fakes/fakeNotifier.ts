@@ -66,6 +66,10 @@ export function createFakeNotifier(clock: Clock, initialStatus: PermissionStatus
       deliverDueNotifications();
       return listPendingByTime();
     },
+    async listDeliveredIds() {
+      deliverDueNotifications();
+      return [...delivered.keys()];
+    },
     getPermissionStatus: async () => permissionStatus,
     async requestPermission() {
       promptCount += 1;
@@ -99,6 +103,9 @@ export function createFakeNotifier(clock: Clock, initialStatus: PermissionStatus
     },
     getPromptCount: () => promptCount,
     sendResponse(response) {
+      deliverDueNotifications();
+      // The system removes a tapped notification. Android keeps it after a press on a button.
+      if (response.action === 'open') delivered.delete(response.notificationId);
       if (listenerCount === 0) launchResponse = response;
       responseListeners.emit(response);
     },

@@ -4,6 +4,10 @@ export const reminders = {
     message: 'Reminders and timer alerts can’t reach you.',
   },
   openSystemSettings: 'Open system settings',
+  offset: {
+    atStart: 'At start',
+    before: '{{count}} min before',
+  },
   startsNow: 'Starts now, at {{time}}',
   startsLater: 'Starts in {{duration}}, at {{time}}',
   snoozed: 'Snoozed · Planned for {{time}}',

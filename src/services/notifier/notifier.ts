@@ -1,3 +1,5 @@
+import type { IsoDate } from '../../domain/dates/calendar';
+import type { LocalTime } from '../../domain/dates/localTime';
 import type { IsoInstant } from '../../domain/dates/zonedTime';
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
@@ -6,10 +8,17 @@ export interface LocalNotification {
   /** Deterministic. Scheduling an id that is pending replaces that notification. */
   id: string;
   fireAt: IsoInstant;
+  /**
+   * `fireAt` as a wall-clock time, which iOS follows across a time zone change while the app is
+   * closed. Null if the notification must fire at the instant `fireAt` in any zone.
+   */
+  wallClock: { date: IsoDate; time: LocalTime } | null;
   title: string;
   body: string;
   alarm: boolean;
   vibrate: boolean;
+  /** Adds the Done and Snooze buttons. */
+  hasActions: boolean;
 }
 
 export interface NotificationResponse {
@@ -24,6 +33,7 @@ export interface Notifier {
   /** Removes all pending and delivered notifications. */
   cancelAll(): Promise<void>;
   listPending(): Promise<LocalNotification[]>;
+  listDeliveredIds(): Promise<string[]>;
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   dismissNotification(id: string): Promise<void>;

@@ -64,6 +64,8 @@ export interface RepeatingTask extends TaskFields, Schedule {
   kind: 'repeating';
   /** Earlier schedules, oldest first. */
   scheduleHistory: SchedulePeriod[];
+  /** The date of the latest imported mark. Another import leaves earlier dates as they are. */
+  importedThroughDate?: IsoDate;
   date: null;
   completedAt: null;
 }

@@ -137,7 +137,7 @@ export function applyDraft(task: Task, draft: TaskDraft, now: ZonedNow): Task {
   if (task.kind === 'repeating' && editedTask.kind === 'repeating') {
     const schedule = { recurrence: editedTask.recurrence, paused: task.paused };
     const { scheduleHistory } = changeSchedule(task, schedule, now.date);
-    return { ...editedTask, ...schedule, scheduleHistory };
+    return { ...task, ...editedTask, ...schedule, scheduleHistory };
   }
   return editedTask;
 }

@@ -80,6 +80,7 @@ export const taskSchema: v.GenericSchema<unknown, Task> = v.variant('kind', [
     ...scheduleEntries,
     kind: v.literal('repeating'),
     scheduleHistory: v.optional(scheduleHistorySchema, () => []),
+    importedThroughDate: v.optional(dateSchema),
     date: unusedFieldSchema,
     completedAt: unusedFieldSchema,
   }),

@@ -13,8 +13,11 @@ import { useEntranceStyle } from '../motion/useEntranceStyle';
 
 interface DialogProps {
   title: string;
-  /** Called by the close button, the scrim, Android's back button and the escape gesture. */
-  onClose: () => void;
+  /**
+   * Called by the close button, the scrim, Android's back button and the escape gesture. Without it
+   * the user cannot close the dialog.
+   */
+  onClose?: () => void;
   /** Pinned under the scrolling `children`. */
   footer?: ReactNode;
   children: ReactNode;
@@ -38,7 +41,7 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={() => onClose()}
+      onRequestClose={() => onClose?.()}
     >
       <Animated.View
         style={[
@@ -77,13 +80,15 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
               >
                 {title}
               </AppText>
-              <IconButton
-                icon={X}
-                label={t('common.close')}
-                variant="plain"
-                color="onSurfaceVariant"
-                onPress={onClose}
-              />
+              {onClose && (
+                <IconButton
+                  icon={X}
+                  label={t('common.close')}
+                  variant="plain"
+                  color="onSurfaceVariant"
+                  onPress={onClose}
+                />
+              )}
             </View>
             <FormScrollView contentStyle={styles.body}>{children}</FormScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -93,7 +98,7 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={() => onClose()}
+            onPress={() => onClose?.()}
             style={StyleSheet.absoluteFill}
           />
         </View>

@@ -67,4 +67,5 @@ export async function deleteAllData(context: AppContext): Promise<void> {
   const { hasRequestedPermission } = store.getState().deviceState;
   await updateDeviceState(context, { ...DEFAULT_DEVICE_STATE, hasRequestedPermission });
   await services.notifier.cancelAll();
+  services.fileExchange.deleteSharedCopy();
 }

@@ -52,6 +52,7 @@ export const TYPE_SCALE = {
   label: { fontFamily: semiBold, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
   detail: { fontFamily: medium, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
   caption: { fontFamily: medium, fontSize: 12, lineHeight: 16, letterSpacing: 0 },
+  axis: { fontFamily: medium, fontSize: 11, lineHeight: 15, letterSpacing: 0 },
   tag: { fontFamily: semiBold, fontSize: 11, lineHeight: 15, letterSpacing: 0 },
   overline: {
     fontFamily: bold,

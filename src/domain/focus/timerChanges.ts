@@ -18,6 +18,12 @@ import {
 /** A shorter session is not saved. */
 export const MIN_SESSION_SEC = 60;
 
+/** True if the timer's task has focus time that is long enough to save and is not saved yet. */
+export function hasPartialTaskSession(timer: TimerState, epochMs: number): boolean {
+  const isTaskFocus = timer.phase === 'focus' && timer.taskId !== null;
+  return isTaskFocus && getElapsedSec(timer, epochMs) >= MIN_SESSION_SEC;
+}
+
 function createSession(timer: TimerState, endMs: number, timeZone: string): FocusSession {
   const actualSec = getElapsedSec(timer, endMs);
   // `startedAt` is null in a restored timer, and too late if the clock has moved backwards.

@@ -1,1 +1,44 @@
-export const focus = {} as const;
+export const focus = {
+  phases: { focus: 'Focus', short: 'Short break', long: 'Long break' },
+  finished: { focus: 'Focus finished', short: 'Break finished', long: 'Round finished' },
+  interval: 'Interval {{number}} of {{total}}',
+  paused: 'Paused',
+  upNext: 'Up next: {{phase}}',
+  controls: { idle: 'Start', running: 'Pause', paused: 'Resume', skip: 'Skip', stop: 'Stop' },
+  hints: {
+    readyForFocus: 'One thing at a time. Start when you’re ready.',
+    readyForBreak: 'Stretch your legs. Start when you’re ready.',
+    nextPhaseAt: '{{phase}} at {{time}}',
+    paused: 'Paused. This time isn’t counted.',
+    focusedToday: '{{duration}} of focus today',
+  },
+  task: {
+    none: 'No task',
+    choose: 'Choose a task',
+    label: 'Task, {{title}}',
+    pickerTitle: 'Focus on',
+    today: 'Today',
+  },
+  notificationsOff: {
+    message: 'Notifications are off, so you won’t be told when time is up.',
+    action: 'Open system settings',
+  },
+  dialog: {
+    stopTitle: 'Stop the timer?',
+    switchTitle: 'Switch to “{{title}}”?',
+    partial: 'You’ve focused for {{duration}}. Keep it in your progress?',
+    partialOnTask: 'You’ve focused on “{{title}}” for {{duration}}. Keep it in your progress?',
+    tooShort: 'This session is under a minute, so it’s too short to save.',
+    betweenFocusPhases: 'The focus time that you’ve finished is already saved.',
+    keep: 'Keep session',
+    discard: 'Discard session',
+    stop: 'Stop timer',
+    switch: 'Switch task',
+  },
+  pill: {
+    open: 'Open timer, {{countdown}}, {{status}}',
+    idle: 'Start timer',
+    running: 'Pause timer',
+    paused: 'Resume timer',
+  },
+} as const;

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+
+import { getFocusAxisMax } from '../../domain/progress/focusAxis';
+import { isWeeklyRange, type ProgressTotals } from '../../domain/progress/progressReport';
+import { useAppTheme } from '../../theme/appTheme';
+import { RADII } from '../../theme/tokens';
+import { ChartCard } from './ChartCard';
+import { ChartFrame, type ChartProps } from './ChartFrame';
+import { BARE_CHART_PROPS, PLOT_HEIGHT, PLOT_PADDING } from './chartLayout';
+import { formatRelativePeriodName } from './progressText';
+import { SelectedValue } from './SelectedValue';
+import { WeekDays } from './WeekDays';
+
+const LINE_THICKNESS = 2.5;
+const POINT_RADIUS = 3.5;
+/** In a narrower slot the points would merge, so only the selected one is marked. */
+const MIN_POINT_SLOT_WIDTH = 14;
+const MARKER_RADIUS = 6.5;
+const MARKER_BORDER_WIDTH = 3;
+
+type LineProps = Omit<ChartProps, 'onSelect'> & { width: number; axisMax: number };
+
+function Line({ report, selectedPeriod, width, axisMax }: LineProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { periods } = report;
+  const slotWidth = width / periods.length;
+  const markerStyle = {
+    left: (periods.indexOf(selectedPeriod) + 0.5) * slotWidth - MARKER_RADIUS,
+    top: PLOT_PADDING + PLOT_HEIGHT * (1 - selectedPeriod.focusMin / axisMax) - MARKER_RADIUS,
+    backgroundColor: colors.surface,
+    borderColor: colors.primary,
+  };
+
+  return (
+    <>
+      <LineChart
+        {...BARE_CHART_PROPS}
+        data={periods.map(({ focusMin }) => ({ value: focusMin }))}
+        width={width}
+        maxValue={axisMax}
+        spacing={slotWidth}
+        initialSpacing={slotWidth / 2}
+        endSpacing={0}
+        color={colors.primary}
+        thickness={LINE_THICKNESS}
+        dataPointsColor={colors.primary}
+        dataPointsRadius={POINT_RADIUS}
+        hideDataPoints={slotWidth < MIN_POINT_SLOT_WIDTH}
+      />
+      <View style={[styles.marker, markerStyle]} />
+    </>
+  );
+}
+
+export function FocusChart(props: ChartProps): ReactElement {
+  const { report, selectedPeriod } = props;
+  const { t } = useTranslation();
+  const axisMax = getFocusAxisMax(Math.max(...report.periods.map(({ focusMin }) => focusMin)));
+  const formatNumber = (value: number): string => t('progress.number', { value });
+  const formatValue = ({ focusMin }: ProgressTotals): string =>
+    t('dates.minutes', { count: focusMin });
+
+  return (
+    <ChartCard title={t('progress.focus.title')} total={formatNumber(report.totals.focusMin)}>
+      <ChartFrame
+        {...props}
+        yLabels={[axisMax, axisMax / 2, 0].map(formatNumber)}
+        formatValue={formatValue}
+        note={report.totals.focusMin === 0 ? t('progress.focus.empty') : null}
+        renderPlot={(width) => <Line {...props} width={width} axisMax={axisMax} />}
+      />
+      <SelectedValue
+        periodName={formatRelativePeriodName(report, selectedPeriod.startDate)}
+        value={formatValue(selectedPeriod)}
+      />
+      {isWeeklyRange(report.range) && (
+        <WeekDays
+          week={selectedPeriod}
+          formatFigure={({ focusMin }) => (focusMin > 0 ? formatNumber(focusMin) : null)}
+          formatValue={formatValue}
+        />
+      )}
+    </ChartCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    position: 'absolute',
+    width: 2 * MARKER_RADIUS,
+    height: 2 * MARKER_RADIUS,
+    borderRadius: RADII.full,
+    borderWidth: MARKER_BORDER_WIDTH,
+  },
+});

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import Flame from 'lucide-react-native/icons/flame';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { CardSlice } from '../../components/rows/CardSlice';
+import { Touchable } from '../../components/Touchable';
+import { calculateStreak } from '../../domain/tasks/streak';
+import type { RepeatingTask } from '../../domain/tasks/task';
+import { joinFacts } from '../../i18n/format';
+import { useAppTheme } from '../../theme/appTheme';
+import { RADII, SIZES, SPACING } from '../../theme/tokens';
+import { useVisibleState } from './useVisibleState';
+
+const COLOR_BAR_WIDTH = 4;
+const TEXT_INSET = SPACING.lg + COLOR_BAR_WIDTH + SPACING.md;
+
+interface StreakRowProps {
+  task: RepeatingTask;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** The whole history must be loaded. */
+export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const history = useVisibleState((state) => state.data.history);
+  const today = useVisibleState((state) => state.now.date);
+  const streak = useMemo(() => calculateStreak(task, history, today), [history, task, today]);
+  const streakColor = streak.currentStreak > 0 ? 'warning' : 'onSurfaceVariant';
+  const pausedText = task.paused ? t('progress.streaks.paused') : null;
+
+  return (
+    <CardSlice isFirst={isFirst} isLast={isLast} dividerInset={TEXT_INSET}>
+      <Touchable
+        aria-label={t('progress.streaks.label', { title: task.title, ...streak })}
+        accessibilityHint={pausedText ?? undefined}
+        onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+        style={styles.row}
+      >
+        <View style={[styles.colorBar, { backgroundColor: colors.task[task.color] }]} />
+        <View style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {task.title}
+          </AppText>
+          <AppText variant="detail" color="onSurfaceVariant">
+            {joinFacts(t('progress.streaks.best', { value: streak.bestStreak }), pausedText)}
+          </AppText>
+        </View>
+        <View style={styles.streak}>
+          <Icon icon={Flame} color={streakColor} />
+          <AppText variant="cardTitle" color={streakColor} isTabular>
+            {t('progress.number', { value: streak.currentStreak })}
+          </AppText>
+        </View>
+      </Touchable>
+    </CardSlice>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.taskRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  colorBar: {
+    width: COLOR_BAR_WIDTH,
+    alignSelf: 'stretch',
+    marginVertical: SPACING.xs,
+    borderRadius: RADII.full,
+  },
+  text: { flex: 1 },
+  streak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -28,6 +28,16 @@ export function formatShortDate(date: IsoDate, today: IsoDate): string {
   return formatDate(date, isSameYear(date, today) ? 'short' : 'shortWithYear');
 }
 
+/** Returns "Friday, 19 March", with the year if it differs from the year of `today`. */
+export function formatLongDate(date: IsoDate, today: IsoDate): string {
+  return formatDate(date, isSameYear(date, today) ? 'long' : 'longWithYear');
+}
+
+/** Returns "19 March", with the year if it differs from the year of `today`. */
+export function formatDayMonth(date: IsoDate, today: IsoDate): string {
+  return formatDate(date, isSameYear(date, today) ? 'dayMonth' : 'dayMonthYear');
+}
+
 /** Returns "Yesterday", "Today", "Tomorrow" or the short date. */
 export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
   const dayOffset = countDaysBetween(today, date);

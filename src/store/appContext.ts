@@ -15,7 +15,7 @@ export interface AppContext {
   runStorageJob<Result>(job: (storage: StorageContext) => Promise<Result>): Promise<Result>;
 }
 
-function readNow({ clock, deviceSettings }: AppServices): ZonedNow {
+export function readNow({ clock, deviceSettings }: AppServices): ZonedNow {
   return toZonedNow(clock.getEpochMs(), deviceSettings.getRegionalSettings().timeZone);
 }
 

@@ -1,3 +1,4 @@
+import type { IsoDate } from '../domain/dates/calendar';
 import type { ZonedNow } from '../domain/dates/zonedTime';
 import { createEmptyData, type PlannerData } from '../domain/plannerData';
 import type { RegionalSettings } from '../domain/settings/settings';
@@ -33,6 +34,8 @@ export interface AppState {
   /** Null until the first answer from the system. */
   permissionStatus: PermissionStatus | null;
 
+  /** The date that the Today tab shows; null follows today. */
+  selectedDate: IsoDate | null;
   /** The deletion that Undo would reverse. */
   deletedTask: DeletedTask | null;
 }
@@ -52,6 +55,7 @@ export function createInitialState(now: ZonedNow, regionalSettings: RegionalSett
     now,
     isForeground: true,
     permissionStatus: null,
+    selectedDate: null,
     deletedTask: null,
   };
 }

@@ -19,6 +19,8 @@ export const SIZES = {
   chip: 38,
   iconTile: 34,
   checkbox: 28,
+  tabBar: 68,
+  addButton: 60,
   border: 1,
   contentMaxWidth: 640,
   dialogMaxWidth: 420,

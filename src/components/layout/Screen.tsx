@@ -1,14 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/appTheme';
 import { SIZES } from '../../theme/tokens';
 
+/** An app-wide notice that every screen shows above its content. */
+export const ScreenNoticeContext = createContext<ReactNode>(null);
+
 /** One centered column below the status bar. The content applies the bottom inset. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const notice = useContext(ScreenNoticeContext);
   return (
     <View
       style={[
@@ -21,7 +25,10 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
         },
       ]}
     >
-      <View style={styles.column}>{children}</View>
+      <View style={styles.column}>
+        {notice}
+        {children}
+      </View>
     </View>
   );
 }

@@ -67,8 +67,9 @@ export function getMonthStartDate(month: IsoMonth): IsoDate {
   return `${month}-01`;
 }
 
-export function getMonthEndDate(month: IsoMonth): IsoDate {
-  return addDays(getMonthStartDate(addMonths(month, 1)), -1);
+export function listMonthDates(month: IsoMonth): IsoDate[] {
+  const startDate = getMonthStartDate(month);
+  return listDates(startDate, countDaysBetween(startDate, getMonthStartDate(addMonths(month, 1))));
 }
 
 export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {

@@ -17,3 +17,7 @@ export function toLocalTime(minuteOfDay: number): LocalTime {
   const minute = minuteOfDay % MINUTES_PER_HOUR;
   return `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
 }
+
+export function getNextFullHour(time: LocalTime): LocalTime {
+  return toLocalTime((Math.floor(toMinuteOfDay(time) / MINUTES_PER_HOUR) + 1) * MINUTES_PER_HOUR);
+}

@@ -5,7 +5,6 @@ import { changeSchedule } from './schedule';
 import {
   countCharacters,
   createRecurrence,
-  DURATION_RANGE_MIN,
   MAX_NOTES_LENGTH,
   MAX_TITLE_LENGTH,
   type Recurrence,
@@ -33,7 +32,6 @@ export interface TaskDraftErrors {
   title?: 'titleRequired' | 'titleTooLong';
   notes?: 'notesTooLong';
   weekdays?: 'weekdayRequired';
-  durationMin?: 'durationOutOfRange';
   reminder?: 'reminderNeedsTime' | 'reminderNeedsDate' | 'reminderNeedsDateAndTime';
 }
 
@@ -41,12 +39,17 @@ function createInitialRecurrence(startDate: IsoDate): Recurrence {
   return createRecurrence(startDate, { dayOfMonth: getDayOfMonth(startDate) });
 }
 
-export function createBlankDraft(startDate: IsoDate, reminderOffsetMin: number): TaskDraft {
+/** A repeating task starts on the `date` of `initialValues`, or else today. */
+export function createNewDraft(
+  initialValues: Partial<TaskDraft>,
+  today: IsoDate,
+  reminderOffsetMin: number,
+): TaskDraft {
   return {
     kind: 'repeating',
     title: '',
     notes: '',
-    recurrence: createInitialRecurrence(startDate),
+    recurrence: createInitialRecurrence(initialValues.date ?? today),
     date: null,
     startTime: null,
     durationMin: null,
@@ -54,6 +57,7 @@ export function createBlankDraft(startDate: IsoDate, reminderOffsetMin: number):
     reminderOffsetMin,
     alarm: false,
     color: 'green',
+    ...initialValues,
   };
 }
 
@@ -80,9 +84,9 @@ function validateReminder(draft: TaskDraft): TaskDraftErrors['reminder'] {
   return needsTime ? 'reminderNeedsTime' : undefined;
 }
 
-/** Returns an empty object for a valid `draft`. */
+/** Returns an empty object for a valid `draft`. The pickers keep the numeric fields in range. */
 export function validateTaskDraft(draft: TaskDraft): TaskDraftErrors {
-  const { recurrence, durationMin } = draft;
+  const { recurrence } = draft;
   const errors: TaskDraftErrors = {};
 
   const titleLength = countCharacters(draft.title.trim());
@@ -92,11 +96,6 @@ export function validateTaskDraft(draft: TaskDraft): TaskDraftErrors {
 
   const usesWeekdays = draft.kind === 'repeating' && recurrence.mode === 'weekdays';
   if (usesWeekdays && recurrence.weekdays.length === 0) errors.weekdays = 'weekdayRequired';
-
-  const { min, max } = DURATION_RANGE_MIN;
-  if (durationMin !== null && (durationMin < min || durationMin > max)) {
-    errors.durationMin = 'durationOutOfRange';
-  }
 
   const reminderError = draft.reminderEnabled ? validateReminder(draft) : undefined;
   if (reminderError) errors.reminder = reminderError;
@@ -118,14 +117,7 @@ export function createTaskFromDraft(draft: TaskDraft, id: string, now: ZonedNow)
   } as const;
   if (kind === 'oneTime') return { ...fields, kind, date, recurrence: null };
 
-  const weekdays = [...recurrence.weekdays].sort();
-  return {
-    ...fields,
-    kind,
-    date: null,
-    recurrence: { ...recurrence, weekdays },
-    scheduleHistory: [],
-  };
+  return { ...fields, kind, date: null, recurrence, scheduleHistory: [] };
 }
 
 /** A change of `kind` resets the schedule history, the paused state and the completed state. */

@@ -1,5 +1,6 @@
 import type { IsoDate } from '../dates/calendar';
 import { type History, listMonthRecords } from '../history/history';
+import { memoizeByReference } from '../memoizeByReference';
 import { isDatedBefore } from './dayPlan';
 import {
   type CompletedTodo,
@@ -34,8 +35,13 @@ export function groupOpenTodos(
   };
 }
 
-/** Lists the loaded completed to-dos, most recently completed first. */
+const sortByCompletionTime = memoizeByReference((todos: CompletedTodo[]) =>
+  sortTasks(todos, (todo) => todo.completedAt),
+);
+
+/** Lists the loaded completed to-dos, latest first. Only a changed month is sorted again. */
 export function listCompletedTodos(history: History): CompletedTodo[] {
-  const todos = listMonthRecords(history).flatMap((records) => records.completedTodos);
-  return sortTasks(todos, (todo) => todo.completedAt).reverse();
+  return listMonthRecords(history)
+    .flatMap((records) => sortByCompletionTime(records.completedTodos))
+    .reverse();
 }

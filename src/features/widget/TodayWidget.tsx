@@ -5,12 +5,11 @@ import type { IsoDate } from '../../domain/dates/calendar';
 import type { WidgetSnapshot } from '../../domain/widget/widgetSnapshot';
 import type { ColorScheme } from '../../theme/colors';
 import { describeWidget } from './describeWidget';
+import { TODAY_URL } from './widgetConfig';
 import { WidgetHeader } from './WidgetHeader';
 import { countTasks, type WidgetLayout } from './widgetLayout';
 import { WidgetMessage } from './WidgetMessage';
 import { WidgetTaskList } from './WidgetTaskList';
-
-const TODAY_URI = 'dayrung://today';
 
 interface TodayWidgetProps {
   date: IsoDate;
@@ -28,7 +27,7 @@ export function TodayWidget({ date, snapshot, colors, layout }: TodayWidgetProps
   return (
     <FlexWidget
       clickAction="OPEN_URI"
-      clickActionData={{ uri: TODAY_URI }}
+      clickActionData={{ uri: TODAY_URL }}
       accessibilityLabel={describeWidget(date, snapshot)}
       style={{
         width: 'match_parent',

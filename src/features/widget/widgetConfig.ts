@@ -5,3 +5,6 @@ export const WIDGET_NAME = 'TodayWidget';
 
 /** In dp. */
 export const WIDGET_MIN_SIZE = { width: 180, height: 110 };
+
+/** The link that a tap on the widget opens. */
+export const TODAY_URL = 'dayrung://today';

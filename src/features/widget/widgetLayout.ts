@@ -1,3 +1,4 @@
+import { limitItems } from '../../domain/widget/widgetItems';
 import type { WidgetItem, WidgetSnapshot } from '../../domain/widget/widgetSnapshot';
 import { FIXED_SHAPE_FONT_SCALE, RADII, SPACING } from '../../theme/tokens';
 
@@ -62,13 +63,6 @@ export function calculateLayout(size: WidgetSize, systemFontScale: number): Widg
 
 export function countTasks(snapshot: WidgetSnapshot): number {
   return snapshot.items.length + snapshot.moreCount;
-}
-
-/** Drops the earliest completed items first, then the latest open ones. */
-function limitItems(items: WidgetItem[], maxCount: number): WidgetItem[] {
-  const excessCount = Math.max(0, items.length - maxCount);
-  const droppedItems = items.filter((item) => item.done).slice(0, excessCount);
-  return items.filter((item) => !droppedItems.includes(item)).slice(0, maxCount);
 }
 
 /** Selects the rows that fit `layout`, and spreads them over the available height. */

@@ -3,6 +3,7 @@ import { loadDeviceState } from '../../storage/deviceState';
 import { DocumentError } from '../../storage/documentError';
 import { loadData, type StoredData } from '../../storage/loadData';
 import { getFirstRecentMonth, listUnloadedSegments } from '../../storage/manifest';
+import { exportRawValues } from '../../storage/rawExport';
 import { findLastGoodCopy } from '../../storage/recoveryCopies';
 import type { StorageContext } from '../../storage/storageContext';
 import { type AppContext, refreshNow } from '../appContext';
@@ -51,4 +52,11 @@ export function loadStoredData(context: AppContext): Promise<void> {
       store.setState({ loadStatus: 'failed', loadFailure: await describeFailure(storage, error) });
     }
   });
+}
+
+/** Offers the stored values as a file, whether or not they can be parsed. */
+export async function saveRawDataFile(context: AppContext): Promise<void> {
+  const text = await context.runStorageJob(({ keyValueStore }) => exportRawValues(keyValueStore));
+  const fileName = `dayrung-raw-data-${refreshNow(context).date}.json`;
+  await context.services.fileExchange.saveFile(fileName, text);
 }

@@ -16,7 +16,8 @@ export function startClockSync(context: AppContext): () => void {
   const removeListener = context.services.appLifecycle.addForegroundListener((isForeground) => {
     clearTimeout(minuteTimer);
     if (isForeground) handleMinuteStart();
-    context.store.setState({ isForeground });
+    // The app always reopens on today.
+    context.store.setState({ isForeground, selectedDate: null });
   });
   handleMinuteStart();
 

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { addDays, DAYS_PER_WEEK, listDates } from '../../domain/dates/calendar';
+import type { RepeatingTask } from '../../domain/tasks/task';
+import { formatDate } from '../../i18n/format';
+import { useRootNavigation } from '../../navigation/routes';
+import { useToday } from '../../store/hooks';
+import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { HistoryDay } from './HistoryDay';
+
+export function RecentHistoryCard({ task }: { task: RepeatingTask }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const earlierWeek = listDates(addDays(today, 1 - 2 * DAYS_PER_WEEK), DAYS_PER_WEEK);
+  const laterWeek = listDates(addDays(today, 1 - DAYS_PER_WEEK), DAYS_PER_WEEK);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" aria-level={2} variant="cardTitle">
+          {t('detail.lastDays')}
+        </AppText>
+        <Button
+          variant="link"
+          isCompact
+          label={t('detail.allHistory')}
+          onPress={() => navigation.navigate('TaskHistory', { taskId: task.id })}
+        />
+      </View>
+      <View aria-hidden style={styles.week}>
+        {laterWeek.map((date) => (
+          <AppText
+            key={date}
+            variant="tag"
+            color="onSurfaceVariant"
+            isCentered
+            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+            style={styles.column}
+          >
+            {formatDate(date, 'weekdayShort')}
+          </AppText>
+        ))}
+      </View>
+      {[earlierWeek, laterWeek].map((dates) => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map((date) => (
+            <View key={date} style={styles.column}>
+              <HistoryDay task={task} date={date} />
+            </View>
+          ))}
+        </View>
+      ))}
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.hint}>
+        {t('detail.correctHint')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACING.xs,
+  },
+  week: { flexDirection: 'row' },
+  column: { flex: 1 },
+  hint: { marginTop: SPACING.xs, paddingLeft: SPACING.xs },
+});

@@ -1,0 +1,49 @@
+import Flame from 'lucide-react-native/icons/flame';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatRow } from '../../components/StatRow';
+import { StatTile } from '../../components/StatTile';
+import { sumFocusMinutes } from '../../domain/focus/focusMinutes';
+import { calculateStreak } from '../../domain/tasks/streak';
+import type { Task } from '../../domain/tasks/task';
+import { ALL_MONTHS } from '../../store/actions/historyActions';
+import { useAppState, useToday } from '../../store/hooks';
+import { useIsHistoryLoaded } from '../../store/useIsHistoryLoaded';
+import { HistoryProgress } from '../storage/HistoryProgress';
+
+/** The figures need the whole history. Until it is loaded they show a dash, never a partial value. */
+export function TaskStats({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation(undefined, { keyPrefix: 'detail' });
+  const today = useToday();
+  const isLoaded = useIsHistoryLoaded(ALL_MONTHS);
+  const history = useAppState((state) => (isLoaded ? state.data.history : null));
+  const { streak, focusMinutes } = useMemo(
+    () => ({
+      streak: history && task.kind === 'repeating' ? calculateStreak(task, history, today) : null,
+      focusMinutes: history ? sumFocusMinutes(history, task.id) : undefined,
+    }),
+    [history, task, today],
+  );
+
+  function formatCount(count: number | undefined): string {
+    return count === undefined ? t('noValue') : t('count', { count });
+  }
+
+  return (
+    <>
+      <StatRow>
+        {task.kind === 'repeating' ? (
+          <>
+            <StatTile label={t('streak')} icon={Flame} value={formatCount(streak?.currentStreak)} />
+            <StatTile label={t('bestStreak')} value={formatCount(streak?.bestStreak)} />
+          </>
+        ) : (
+          <StatTile label={t('status')} value={t(task.completedAt ? 'dayStates.done' : 'open')} />
+        )}
+        <StatTile label={t('focusMinutes')} value={formatCount(focusMinutes)} />
+      </StatRow>
+      {!isLoaded && <HistoryProgress />}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TaskColor } from '../../domain/tasks/task';
+import { useAppTheme } from '../../theme/appTheme';
+import { RADII, SPACING } from '../../theme/tokens';
+
+export const COLOR_BAR_WIDTH = 4;
+
+/** A task's color as a vertical bar, as high as the text beside it. */
+export function ColorBar({ color }: { color: TaskColor }): ReactElement {
+  const { colors } = useAppTheme();
+  return <View style={[styles.bar, { backgroundColor: colors.task[color] }]} />;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    width: COLOR_BAR_WIDTH,
+    alignSelf: 'stretch',
+    marginVertical: SPACING.xs,
+    borderRadius: RADII.full,
+  },
+});

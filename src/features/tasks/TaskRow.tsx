@@ -1,0 +1,162 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { SwipeRow } from '../../components/rows/SwipeRow';
+import { Tag } from '../../components/Tag';
+import { Touchable } from '../../components/Touchable';
+import type { Task } from '../../domain/tasks/task';
+import { useRootNavigation } from '../../navigation/routes';
+import { useAppTheme } from '../../theme/appTheme';
+import type { ColorToken } from '../../theme/colors';
+import { SIZES, SPACING } from '../../theme/tokens';
+import { useIsPermissionMissing } from '../reminders/useIsPermissionMissing';
+import type { TaskCommand } from './taskCommands';
+
+const REMINDER_ICONS = { plain: Bell, alarm: AlarmClock, blocked: BellOff };
+
+/** The space that a 48-wide control takes at either end of the row. */
+const CONTROL_INSET = SPACING.lg + SIZES.checkbox + SPACING.md;
+
+interface TaskRowProps {
+  task: Task;
+  detail: string;
+  detailColor?: ColorToken;
+  /** Spoken after `detail`, for what `leading` and `trailing` show. */
+  spokenDetail?: string;
+  appearance?: 'normal' | 'current' | 'inactive' | 'done';
+  tag?: string;
+  /** Decorations inside the row's own press target. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Separate controls, which overlay the row so that they are not nested in its press target. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+  swipeRightCommand?: TaskCommand;
+  swipeLeftCommand?: TaskCommand;
+}
+
+/** A press opens the task, and a long press starts focus on it. */
+export function TaskRow({
+  task,
+  detail,
+  detailColor = 'onSurfaceVariant',
+  spokenDetail,
+  appearance = 'normal',
+  tag,
+  leading,
+  trailing,
+  leadingControl,
+  trailingControl,
+  swipeRightCommand,
+  swipeLeftCommand,
+}: TaskRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useRootNavigation();
+  const isPermissionMissing = useIsPermissionMissing();
+  const allowedReminder = task.alarm ? 'alarm' : 'plain';
+  const reminder = task.reminderEnabled && (isPermissionMissing ? 'blocked' : allowedReminder);
+  const nameParts = [
+    task.title,
+    detail,
+    reminder && t(`tasks.reminder.${reminder}`),
+    tag,
+    spokenDetail,
+  ];
+
+  const focusCommand = {
+    label: t('tasks.actions.startFocus'),
+    onTrigger: () => navigation.navigate('Focus', { taskId: task.id }),
+  };
+  const commands = [focusCommand, swipeRightCommand, swipeLeftCommand].filter(
+    (command) => command !== undefined,
+  );
+
+  function runCommand({ nativeEvent }: AccessibilityActionEvent): void {
+    commands.find(({ label }) => label === nativeEvent.actionName)?.onTrigger();
+  }
+
+  return (
+    <SwipeRow leftAction={swipeRightCommand} rightAction={swipeLeftCommand}>
+      <View style={appearance === 'current' && { backgroundColor: colors.primaryHighlight }}>
+        {leadingControl && (
+          <View style={[styles.control, styles.leadingControl]}>{leadingControl}</View>
+        )}
+        <Touchable
+          aria-label={nameParts.filter(Boolean).join(', ')}
+          // iOS speaks an action's name and Android its label.
+          accessibilityActions={commands.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={runCommand}
+          onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+          onLongPress={focusCommand.onTrigger}
+          style={[
+            styles.row,
+            Boolean(leadingControl) && { paddingLeft: CONTROL_INSET },
+            Boolean(trailingControl) && { paddingRight: CONTROL_INSET },
+          ]}
+        >
+          {leading}
+          <View style={styles.text}>
+            <AppText
+              variant="rowTitle"
+              color={
+                appearance === 'done' || appearance === 'inactive'
+                  ? 'onSurfaceVariant'
+                  : 'onSurface'
+              }
+              numberOfLines={3}
+              style={appearance === 'done' && styles.struckThrough}
+            >
+              {task.title}
+            </AppText>
+            <View style={styles.details}>
+              {detail !== '' && (
+                <AppText variant="detail" color={detailColor} style={styles.detail}>
+                  {detail}
+                </AppText>
+              )}
+              {reminder && (
+                <Icon
+                  icon={REMINDER_ICONS[reminder]}
+                  size="xs"
+                  color={reminder === 'blocked' ? 'warning' : 'onSurfaceVariant'}
+                />
+              )}
+              {tag !== undefined && (
+                <Tag label={tag} tone={appearance === 'current' ? 'primary' : 'neutral'} />
+              )}
+            </View>
+          </View>
+          {trailing}
+        </Touchable>
+        {trailingControl && (
+          <View style={[styles.control, styles.trailingControl]}>{trailingControl}</View>
+        )}
+      </View>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.taskRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+  struckThrough: { textDecorationLine: 'line-through' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  detail: { flexShrink: 1 },
+  control: { position: 'absolute', top: 0, bottom: 0, zIndex: 1, justifyContent: 'center' },
+  leadingControl: { left: 6 },
+  trailingControl: { right: SPACING.sm },
+});

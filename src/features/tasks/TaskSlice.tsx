@@ -1,0 +1,52 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { RowTransition } from '../../components/motion/RowTransition';
+import { CardSlice } from '../../components/rows/CardSlice';
+import type { Task } from '../../domain/tasks/task';
+import { deleteTask } from '../../store/actions/taskActions';
+import { useAppContext } from '../../store/hooks';
+import { DeleteTaskDialog } from './DeleteTaskDialog';
+import { createDeleteCommand, type TaskCommand } from './taskCommands';
+
+/** A row that mounts this soon after its task was created animates in. */
+const NEW_TASK_AGE_MS = 2000;
+
+export interface RowPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+interface TaskSliceProps extends RowPosition {
+  task: Task;
+  dividerInset?: number;
+  children: (deleteCommand: TaskCommand) => ReactNode;
+}
+
+/** A task's part of a list card: its entrance, and its deletion with the question and the exit. */
+export function TaskSlice({ task, children, ...sliceProps }: TaskSliceProps): ReactElement {
+  const context = useAppContext();
+  const [isNew] = useState(
+    () =>
+      Math.abs(context.services.clock.getEpochMs() - Date.parse(task.createdAt)) < NEW_TASK_AGE_MS,
+  );
+  const [deletionStep, setDeletionStep] = useState<'none' | 'confirming' | 'exiting'>('none');
+
+  return (
+    <RowTransition
+      isEntering={isNew}
+      isExiting={deletionStep === 'exiting'}
+      onExited={() => void deleteTask(context, task.id)}
+    >
+      <CardSlice {...sliceProps}>
+        {children(createDeleteCommand(() => setDeletionStep('confirming')))}
+      </CardSlice>
+      {deletionStep === 'confirming' && (
+        <DeleteTaskDialog
+          task={task}
+          onConfirm={() => setDeletionStep('exiting')}
+          onCancel={() => setDeletionStep('none')}
+        />
+      )}
+    </RowTransition>
+  );
+}

@@ -1,44 +1,33 @@
-import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
 
-import { Screen } from '../components/layout/Screen';
+import { TabList } from '../components/layout/TabList';
 import { SectionHeader } from '../components/SectionHeader';
 import { ProgressOverview } from '../features/progress/ProgressOverview';
 import { StreakRow } from '../features/progress/StreakRow';
 import { StreaksPlaceholder } from '../features/progress/StreaksPlaceholder';
 import { useHasProgress } from '../features/progress/useHasProgress';
 import { useStreakTasks } from '../features/progress/useStreakTasks';
-import { SPACING } from '../theme/tokens';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
-  const paddingBottom = useBottomTabBarHeight() + SPACING.xl;
   const { tasks, isLoading } = useStreakTasks();
   const hasStreakSection = useHasProgress() || tasks.length > 0;
 
   return (
-    <Screen>
-      <FlatList
-        data={isLoading ? [] : tasks}
-        keyExtractor={(task) => task.id}
-        renderItem={({ item, index }) => (
-          <StreakRow task={item} isFirst={index === 0} isLast={index === tasks.length - 1} />
-        )}
-        ListHeaderComponent={
-          <>
-            <ProgressOverview />
-            {hasStreakSection && <SectionHeader title={t('progress.streaks.title')} />}
-          </>
-        }
-        ListEmptyComponent={hasStreakSection ? <StreaksPlaceholder isLoading={isLoading} /> : null}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      />
-    </Screen>
+    <TabList
+      data={isLoading ? [] : tasks}
+      keyExtractor={(task) => task.id}
+      renderItem={({ item, index }) => (
+        <StreakRow task={item} isFirst={index === 0} isLast={index === tasks.length - 1} />
+      )}
+      ListHeaderComponent={
+        <>
+          <ProgressOverview />
+          {hasStreakSection && <SectionHeader title={t('progress.streaks.title')} />}
+        </>
+      }
+      ListEmptyComponent={hasStreakSection ? <StreaksPlaceholder isLoading={isLoading} /> : null}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.page },
-});

@@ -41,7 +41,7 @@ export function TimerControls({ timer, hasStarted, onStop }: TimerControlsProps)
             variant="secondary"
             label={t('focus.controls.skip')}
             icon={SkipForward}
-            onPress={() => skipFocusPhase(context)}
+            onPress={() => skipFocusPhase(context, timer.phase)}
           />
           <Button variant="text" isCompact label={t('focus.controls.stop')} onPress={onStop} />
         </>

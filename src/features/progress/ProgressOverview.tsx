@@ -1,11 +1,12 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ListHeader } from '../../components/layout/ListHeader';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { IsoDate } from '../../domain/dates/calendar';
@@ -68,7 +69,7 @@ export function ProgressOverview(): ReactElement {
   const options = PROGRESS_RANGES.map((value) => ({ value, label: t(`progress.range.${value}`) }));
 
   return (
-    <View style={styles.overview}>
+    <ListHeader>
       <TabHeader
         title={t('progress.title')}
         caption={formatDateRange(getRangeStartDate(range, today, weekStart), today)}
@@ -90,12 +91,11 @@ export function ProgressOverview(): ReactElement {
           message={t('progress.empty.message')}
         />
       )}
-    </View>
+    </ListHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: SPACING.md },
   loading: {
     minHeight: LOADING_HEIGHT,
     alignItems: 'center',

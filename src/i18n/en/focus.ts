@@ -1,6 +1,6 @@
 export const focus = {
   phases: { focus: 'Focus', short: 'Short break', long: 'Long break' },
-  finished: { focus: 'Focus finished', short: 'Break finished', long: 'Round finished' },
+  finished: { focus: 'Focus finished', short: 'Break finished', long: 'Long break finished' },
   interval: 'Interval {{number}} of {{total}}',
   paused: 'Paused',
   upNext: 'Up next: {{phase}}',

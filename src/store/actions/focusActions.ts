@@ -8,6 +8,7 @@ import {
   stopTimer,
   switchTask,
 } from '../../domain/focus/timerChanges';
+import type { TimerPhase } from '../../domain/focus/timerState';
 import type { PlannerData } from '../../domain/plannerData';
 import { type AppContext, updateData } from '../appContext';
 
@@ -32,13 +33,11 @@ export function pauseFocusTimer(context: AppContext): void {
   updateTimer(context, pauseTimer);
 }
 
-export function skipFocusPhase(context: AppContext): void {
-  updateData(context, (data, now) => {
-    const settledData = settleTimer(data, now);
-    // If the displayed phase has just ended, the phase after it must not be skipped instead.
-    const hasPhaseEnded = settledData.timerState?.phase !== data.timerState?.phase;
-    return hasPhaseEnded ? settledData : skipPhase(settledData, now);
-  });
+/** `phase` is the phase that the screen displayed. If it has just ended, nothing is skipped. */
+export function skipFocusPhase(context: AppContext, phase: TimerPhase): void {
+  updateTimer(context, (data, now) =>
+    data.timerState?.phase === phase ? skipPhase(data, now) : data,
+  );
 }
 
 export function stopFocusTimer(context: AppContext, shouldKeepSession: boolean): void {

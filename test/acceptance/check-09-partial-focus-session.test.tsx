@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+
+import { openTab, pressButton, renderApp, resumeAppAt } from '../renderApp';
+
+test('check 9: a session that is stopped after 10 minutes and kept is on the focus chart', async () => {
+  const device = await renderApp({ now: '2027-03-17 10:00' });
+  await pressButton('Focus timer');
+  await pressButton('Start');
+  await resumeAppAt(device, '2027-03-17 10:10');
+
+  await pressButton('Stop');
+  await pressButton('Keep session');
+  await openTab('Progress');
+
+  expect(screen.getByRole('button', { name: 'Wed 17 Mar: 10 min' })).toBeOnTheScreen();
+  expect(screen.getByText('Today · 10 min')).toBeOnTheScreen();
+});

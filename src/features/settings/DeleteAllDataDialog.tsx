@@ -39,15 +39,11 @@ export function DeleteAllDataDialog({
     onDeleted();
   }
 
-  // The dialog stays open during the deletion, so that it can show a failure.
-  function closeUnlessDeleting(): void {
-    if (status !== 'deleting') onClose();
-  }
-
   return (
     <Dialog
       title={t('settings.data.deleteTitle')}
-      onClose={closeUnlessDeleting}
+      // The dialog stays open during the deletion, so that it can show a failure.
+      onClose={status === 'deleting' ? undefined : onClose}
       footer={
         <>
           <FieldError message={status === 'failed' ? t('settings.data.deleteFailed') : null} />

@@ -4,10 +4,6 @@ export const reminders = {
     message: 'Reminders and timer alerts can’t reach you.',
   },
   openSystemSettings: 'Open system settings',
-  offset: {
-    atStart: 'At start',
-    before: '{{count}} min before',
-  },
   startsNow: 'Starts now, at {{time}}',
   startsLater: 'Starts in {{duration}}, at {{time}}',
   snoozed: 'Snoozed · Planned for {{time}}',
@@ -28,6 +24,10 @@ export const reminders = {
   actions: {
     done: 'Done',
     snooze: 'Snooze {{minutes}} min',
+  },
+  confirmations: {
+    done: '“{{title}}” is done',
+    snooze: '“{{title}}” snoozed for {{minutes}} min',
   },
   channels: {
     plain: 'Reminders without vibration',

@@ -6,24 +6,25 @@ import { type AppContext, updateData } from '../appContext';
 import { loadHistory } from './historyActions';
 import { setCompletion } from './taskActions';
 
-/** Does nothing unless the occurrence is still open, so a moved to-do stays open. */
+/** Returns false, with nothing changed, unless the occurrence is open. A moved to-do is not. */
 export async function completeReminder(
   context: AppContext,
   occurrence: OccurrenceKey,
-): Promise<void> {
+): Promise<boolean> {
   await loadHistory(context, toIsoMonth(occurrence.date));
-  if (findOpenTask(context.store.getState().data, occurrence)) {
-    setCompletion(context, occurrence.taskId, occurrence.date, true);
-  }
+  if (!findOpenTask(context.store.getState().data, occurrence)) return false;
+  setCompletion(context, occurrence.taskId, occurrence.date, true);
+  return true;
 }
 
-/** Does nothing unless the occurrence is still open and has a reminder. */
-export function snoozeReminder(context: AppContext, occurrence: OccurrenceKey): void {
-  updateData(context, (data, now) =>
-    findOpenReminderTask(data, occurrence)
-      ? { ...data, snoozes: addSnooze(data.snoozes, occurrence, now) }
-      : data,
-  );
+/** Returns false, with nothing changed, unless the occurrence is open and has a reminder. */
+export function snoozeReminder(context: AppContext, occurrence: OccurrenceKey): boolean {
+  if (!findOpenReminderTask(context.store.getState().data, occurrence)) return false;
+  updateData(context, (data, now) => ({
+    ...data,
+    snoozes: addSnooze(data.snoozes, occurrence, now),
+  }));
+  return true;
 }
 
 export function pruneExpiredSnoozes(context: AppContext): void {

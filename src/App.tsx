@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './features/app/ErrorBoundary';
 import { ThemedWindow } from './features/app/ThemedWindow';
+import { cleanUpSharedCopy } from './features/backup/cleanUpSharedCopy';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StorageErrorScreen } from './screens/StorageErrorScreen';
 import type { AppServices } from './services/appServices';
@@ -28,6 +29,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
   useEffect(() => {
     const stopSubscribers = startSubscribers(context);
     void loadStoredData(context);
+    cleanUpSharedCopy(context);
     return stopSubscribers;
   }, [context]);
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ScreenNoticeContext } from '../components/layout/Screen';
 import { SaveFailureBanner } from '../features/storage/SaveFailureBanner';
 import { FocusScreen } from '../screens/FocusScreen';
+import { LoopImportScreen } from '../screens/LoopImportScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TaskDetailScreen } from '../screens/TaskDetailScreen';
 import { TaskEditorScreen } from '../screens/TaskEditorScreen';
@@ -33,6 +34,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="TaskHistory" component={TaskHistoryScreen} />
           <Stack.Screen name="Focus" component={FocusScreen} options={{ animation: 'fade' }} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="LoopImport" component={LoopImportScreen} />
         </Stack.Navigator>
       </ScreenNoticeContext>
     </NavigationContainer>

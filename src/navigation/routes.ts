@@ -22,6 +22,7 @@ export type RootStackParamList = {
   /** With `taskId`, starts focus on that task; without it, only shows the timer. */
   Focus: { taskId?: string } | undefined;
   Settings: undefined;
+  LoopImport: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -18,6 +18,7 @@ export const dates = {
     dayMonth: 'd LLLL',
     dayMonthYear: 'd LLLL yyyy',
     dayShortMonth: 'd LLL',
+    dayShortMonthYear: 'd LLL yyyy',
     monthYear: 'LLLL yyyy',
     weekday: 'cccc',
     weekdayShort: 'ccc',

@@ -1,0 +1,52 @@
+import type { IsoMonth } from '../../domain/dates/calendar';
+import type { ProgressReporter } from '../../domain/progressReporter';
+import type { PickedFile } from '../../services/fileExchange/fileExchange';
+import {
+  assertBackupSize,
+  type Backup,
+  parseBackup,
+  serializeBackup,
+} from '../../storage/backupFile';
+import { listUnreadableMonths } from '../../storage/manifest';
+import { type AppContext, refreshNow } from '../appContext';
+import { loadHistory } from './historyActions';
+import { updateDeviceState } from './saveActions';
+
+/** Loads the whole history, and passes the progress of that to `reportProgress`. */
+export async function loadHistoryWithProgress(
+  context: AppContext,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  const unsubscribe = context.store.subscribe(({ historyLoadProgress }, previous) => {
+    const hasAdvanced = historyLoadProgress !== previous.historyLoadProgress;
+    if (hasAdvanced && historyLoadProgress !== null) void reportProgress(historyLoadProgress);
+  });
+  await loadHistory(context).finally(unsubscribe);
+  await reportProgress(1);
+}
+
+/** Offers a backup through the share sheet. Resolves to the months that it lacks. */
+export async function exportBackup(
+  context: AppContext,
+  reportProgress: ProgressReporter,
+): Promise<IsoMonth[]> {
+  await loadHistoryWithProgress(context, reportProgress);
+  const { data, manifest } = context.store.getState();
+  const unreadableMonths = listUnreadableMonths(manifest);
+  const text = serializeBackup({ data, invalidRecords: manifest.invalidRecords, unreadableMonths });
+
+  const { date } = refreshNow(context);
+  await context.services.fileExchange.saveFile(`dayrung-backup-${date}.json`, text);
+  await updateDeviceState(context, { lastBackupDate: date });
+  return unreadableMonths;
+}
+
+/** Changes no data. Rejects with a `BackupError` if `file` cannot be restored. */
+export async function readBackup({ services }: AppContext, file: PickedFile): Promise<Backup> {
+  try {
+    assertBackupSize(file.sizeBytes);
+    return parseBackup(await file.readBytes(), services.deviceSettings.getRegionalSettings());
+  } finally {
+    file.release();
+  }
+}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listExpectedEntries, toSortedEntries } from '../../../test/expectedNotifications';
 import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';

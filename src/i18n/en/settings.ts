@@ -51,8 +51,7 @@ export const settings = {
   about: {
     title: 'About',
     privacy: 'Your data stays on this phone',
-    privacyStatement:
-      'Dayrung works offline. It has no account, ads or analytics, and it collects and shares nothing.',
+    privacyStatement: 'Dayrung has no account, ads or analytics. It collects and shares nothing.',
     version: 'Version',
   },
 } as const;

@@ -1,0 +1,35 @@
+import { Platform } from 'react-native';
+
+import type { LocalNotification } from '../src/services/notifier/notifier';
+
+export const ALARM: LocalNotification = {
+  id: 'reminder:2027-03-03:task',
+  fireAt: '2027-03-03T13:50:00.000Z',
+  wallClock: { date: '2027-03-03', time: '08:50' },
+  title: 'Morning run',
+  body: 'Starts in 10 min, at 09:00',
+  alarm: true,
+  vibrate: true,
+  hasActions: true,
+};
+
+export const PHASE_END: LocalNotification = {
+  id: 'timer:2027-03-03T10:25:00.400Z',
+  fireAt: '2027-03-03T10:25:00.400Z',
+  wallClock: null,
+  title: 'Focus finished',
+  body: 'Time for a short break',
+  alarm: false,
+  vibrate: false,
+  hasActions: false,
+};
+
+export function buildContent(notification: LocalNotification) {
+  const { title, body } = notification;
+  return { title, body, data: { notification: JSON.stringify(notification) } };
+}
+
+/** Defines the tests only under the Jest preset of `platform`. */
+export function describeOnPlatform(platform: 'android' | 'ios', defineTests: () => void): void {
+  if (Platform.OS === platform) describe(platform, defineTests);
+}

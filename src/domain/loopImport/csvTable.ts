@@ -27,7 +27,7 @@ export interface Cell {
 }
 
 /** Makes "Target Value", "target_value" and "TARGETVALUE" equal. */
-export function normalizeName(text: string): string {
+function normalizeName(text: string): string {
   return text.toLowerCase().replace(/[^a-z]/g, '');
 }
 

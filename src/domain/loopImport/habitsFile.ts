@@ -34,7 +34,7 @@ const TARGET_TYPES = { AT_LEAST: 'atLeast', AT_MOST: 'atMost' } as const;
 const BOOLEANS = { '': false, FALSE: false, NO: false, 0: false, TRUE: true, YES: true, 1: true };
 
 /** `repetitionCount` times in `intervalDays` days. */
-export interface Frequency {
+interface Frequency {
   repetitionCount: number;
   intervalDays: number;
 }

@@ -22,9 +22,7 @@ function SummaryRow({ label, value }: { label: string; value: string }): ReactEl
       style={[rowStyles.wrappingLine, styles.row]}
     >
       <AppText color="onSurfaceVariant">{label}</AppText>
-      <AppText variant="rowTitle" isTabular>
-        {value}
-      </AppText>
+      <AppText variant="rowTitle">{value}</AppText>
     </View>
   );
 }

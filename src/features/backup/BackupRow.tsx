@@ -19,6 +19,8 @@ export function BackupRow(): ReactElement {
   const operation = useOperation();
 
   async function createBackup(): Promise<void> {
+    // A second press can arrive before the native modal covers the button.
+    if (operation.step !== null) return;
     const reportProgress = await operation.showProgress(t('backup.export.progress'));
     try {
       const unreadableMonths = await exportBackup(context, reportProgress);

@@ -20,7 +20,7 @@ interface ProgressStep {
   fraction: number;
 }
 
-export type OperationStep = MessageStep | ProgressStep;
+type OperationStep = MessageStep | ProgressStep;
 
 export interface Operation {
   step: OperationStep | null;

@@ -1,3 +1,4 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Info from 'lucide-react-native/icons/info';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -87,14 +88,19 @@ export const HabitCard = memo(function HabitCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <TaskCheckbox
-          label={title}
-          shape="round"
-          color={existingTask?.color ?? findNearestTaskColor(habit.color)}
-          isChecked={isIncluded}
-          isDisabled={!hasChanges(plan)}
-          onChange={(isChecked) => onChange({ plan, isIncluded: isChecked })}
-        />
+        {hasChanges(plan) ? (
+          <TaskCheckbox
+            label={title}
+            shape="round"
+            color={existingTask?.color ?? findNearestTaskColor(habit.color)}
+            isChecked={isIncluded}
+            onChange={(isChecked) => onChange({ plan, isIncluded: isChecked })}
+          />
+        ) : (
+          <View style={styles.upToDateIcon}>
+            <Icon icon={CheckCheck} size="lg" color="onSurfaceVariant" />
+          </View>
+        )}
         <View accessible style={styles.text}>
           <AppText variant="cardTitle" color={isIncluded ? 'onSurface' : 'onSurfaceVariant'}>
             {title}
@@ -117,6 +123,7 @@ const styles = StyleSheet.create({
   // The checkbox's touch target supplies the rest of the left padding.
   card: { gap: SPACING.md, paddingLeft: 6, paddingVertical: 14 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+  upToDateIcon: { width: SIZES.touchTarget, alignItems: 'center' },
   text: { flex: 1, gap: 1 },
   section: { gap: SPACING.xs, paddingLeft: 10 },
   notice: { flexDirection: 'row', gap: SPACING.md },

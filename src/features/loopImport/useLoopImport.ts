@@ -49,6 +49,8 @@ export function useLoopImport(): LoopImport {
   }
 
   async function importPlans(plans: HabitPlan[]): Promise<void> {
+    // A second press can arrive before the native modal covers the button.
+    if (operation.step !== null) return;
     const reportProgress = await operation.showProgress(t('loopImport.importProgress'));
     try {
       await importHabits(context, plans, reportProgress);

@@ -2,12 +2,12 @@ export const loopImport = {
   title: 'Import from Loop',
   rowHint: 'Habits from Loop Habit Tracker',
   intro: {
-    title: 'Bring your streaks with you',
+    title: 'Keep your streaks',
     message:
       'Your habits from Loop Habit Tracker become routines, with their history. What you already have here stays.',
     stepsTitle: 'How it works',
     steps: {
-      export: { label: 'Export from Loop', hint: 'Open its Settings and choose “Export as CSV”.' },
+      export: { label: 'Export from Loop', hint: 'In its Settings, tap “Export as CSV”.' },
       choose: {
         label: 'Choose the zip file',
         hint: 'Save it to your phone. No need to unpack it.',
@@ -65,7 +65,7 @@ export const loopImport = {
   done: {
     title_one: '1 habit imported',
     title_other: '{{count}} habits imported',
-    message: 'Your history came along. Open a routine to give it a time or a reminder.',
+    message: 'You’ll find each one under Repeating, where you can add a time or a reminder.',
     showRoutines: 'See your routines',
   },
   location: '{{fileName}}, row {{rowNumber}}',

@@ -13,6 +13,7 @@ import type { PreviewApi } from '../browser/previewApi';
 import type { PreviewDevice } from '../browser/previewDevice';
 import { generateDocument } from '../sampleData/generatedDocument';
 import { WidgetPreview } from '../widget/WidgetPreview';
+import { NotificationPanel } from './NotificationPanel';
 import { PanelActions } from './PanelActions';
 
 const PANEL_WIDTH = 390;
@@ -65,6 +66,7 @@ export function DeveloperPanel({ device, api }: DeveloperPanelProps): ReactEleme
               'Real time': device.resetClock,
             }}
           />
+          <NotificationPanel device={device} now={now} />
           <SectionHeader title="Widget" />
           <Pressable role="button" aria-label="Widget" onPress={() => device.openUrl(TODAY_URL)}>
             <WidgetPreview

@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* A native multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* On a desktop the body is the phone. The transform confines dialogs to it. */
       @media (min-width: 1000px) {
         html {

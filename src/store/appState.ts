@@ -18,8 +18,11 @@ export interface AppState {
   loadFailure: LoadFailure | null;
 
   data: PlannerData;
-  /** `data` as storage has it. Another reference means that a save is due. */
-  savedData: PlannerData;
+  /**
+   * `data` as storage has it. Another reference means that a save is due. Null after a rejected
+   * write, which may have taken effect.
+   */
+  savedData: PlannerData | null;
   manifest: Manifest;
   hasSaveFailed: boolean;
   /** Completions and skips under the main key whose task was missing at load. */

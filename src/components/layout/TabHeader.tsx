@@ -29,6 +29,6 @@ export function TabHeader({ title, caption, actions }: TabHeaderProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: SPACING.lg },
   text: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,6 +43,18 @@ export function DaySummary({ date }: { date: IsoDate }): ReactElement {
       : t('today.remaining', { count: count.dueCount - count.completedCount });
   }
 
+  function renderRingContent(): ReactElement {
+    if (isAllDone) return <Icon icon={Check} size="xl" color="primary" isBold />;
+    if (percent === null || (percent === 0 && date > today)) {
+      return <Icon icon={CalendarDays} size="lg" color="onSurfaceVariant" />;
+    }
+    return (
+      <AppText variant="label" isTabular maxFontSizeMultiplier={1}>
+        {t('today.percent', { percent })}
+      </AppText>
+    );
+  }
+
   const caption = getCaption();
   return (
     <View accessible style={styles.summary}>
@@ -51,13 +64,7 @@ export function DaySummary({ date }: { date: IsoDate }): ReactElement {
         strokeWidth={RING_STROKE_WIDTH}
         progress={(percent ?? 0) / 100}
       >
-        {isAllDone ? (
-          <Icon icon={Check} size="xl" color="primary" isBold />
-        ) : (
-          <AppText variant="label" isTabular maxFontSizeMultiplier={1}>
-            {percent === null ? '–' : t('today.percent', { percent })}
-          </AppText>
-        )}
+        {renderRingContent()}
       </ProgressRing>
       <View style={styles.text}>
         <AppText variant="headline">{formatDayCount(count, date > today)}</AppText>

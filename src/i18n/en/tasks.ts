@@ -46,7 +46,7 @@ export const tasks = {
     lastWeek: '{{completedCount}} of {{dueCount}} done in the last 7 days',
     emptyCaption: 'Your routines',
     emptyTitle: 'Build a routine',
-    emptyMessage: 'Things you do again and again go here. Tap + to add a routine.',
+    emptyMessage: 'Things you do regularly go here.\nTap + to add a routine.',
   },
   todo: {
     openCount: '{{count, number}} open',
@@ -56,8 +56,8 @@ export const tasks = {
     completed: 'Completed',
     emptyCaption: 'One-time tasks',
     emptyTitle: 'Nothing to do yet',
-    emptyMessage: 'Things you only do once go here. Tap + to add a to-do.',
+    emptyMessage: 'Things you only do once go here.\nTap + to add a to-do.',
     allDoneTitle: 'All caught up',
-    allDoneMessage: 'Every to-do is done. Tap + to add another.',
+    allDoneMessage: 'Every to-do is done.\nTap + to add another.',
   },
 } as const;

@@ -15,9 +15,9 @@ export const today = {
   nextWeek: 'Next week',
   backToToday: 'Back to today',
   emptyTitle: 'A fresh day',
-  emptyMessage: 'Nothing planned for today. Tap + to add a task.',
+  emptyMessage: 'Nothing planned for today.\nTap + to add a task.',
   emptyDayTitle: 'A free day',
-  emptyDayMessage: 'Nothing planned for this day. Tap + to add a task.',
+  emptyDayMessage: 'Nothing planned for this day.\nTap + to add a task.',
   templates: {
     heading: 'Start with an idea',
     walk: 'Morning walk',

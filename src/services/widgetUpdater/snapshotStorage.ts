@@ -35,7 +35,5 @@ export function saveSnapshots(
   keyValueStore: KeyValueStore,
   snapshots: WidgetSnapshot[],
 ): Promise<void> {
-  return snapshots.length === 0
-    ? keyValueStore.removeItem(SNAPSHOTS_KEY)
-    : keyValueStore.setItem(SNAPSHOTS_KEY, JSON.stringify(snapshots));
+  return keyValueStore.setItem(SNAPSHOTS_KEY, JSON.stringify(snapshots));
 }

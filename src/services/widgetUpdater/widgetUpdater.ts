@@ -1,6 +1,6 @@
 import type { WidgetSnapshot } from '../../domain/widget/widgetSnapshot';
 
 export interface WidgetUpdater {
-  /** Stores one snapshot per date and redraws the widget. An empty array removes the content. */
+  /** Stores one snapshot per date and redraws the widget. */
   updateWidget(snapshots: WidgetSnapshot[]): Promise<void>;
 }

@@ -44,6 +44,8 @@ async function describeFailure(storage: StorageContext, error: unknown): Promise
 export function loadStoredData(context: AppContext): Promise<void> {
   const { services, store } = context;
   return context.runStorageJob(async (storage) => {
+    // A repeated "Try again" must not discard changes made since the first one succeeded.
+    if (store.getState().loadStatus === 'ready') return;
     try {
       store.setState({ deviceState: await loadDeviceState(storage.keyValueStore) });
       await activateData(context, storage, await loadData(storage));

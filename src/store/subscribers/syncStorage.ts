@@ -1,3 +1,5 @@
+import { getFirstRecentMonth } from '../../storage/manifest';
+import { loadHistory } from '../actions/historyActions';
 import { refreshDailyCopy, saveChanges } from '../actions/saveActions';
 import type { AppContext } from '../appContext';
 import type { AppState } from '../appState';
@@ -9,10 +11,23 @@ function isSaveDue(state: AppState, previous: AppState): boolean {
   return hasDataChanged || state.now.date !== previous.now.date;
 }
 
-/** Keeps storage equal to the state. Returns a function that stops it. */
+/** An unreadable segment may have recovered, and a clock that moved back makes old months recent. */
+function isReloadDue(state: AppState, previous: AppState): boolean {
+  return (state.isForeground && !previous.isForeground) || state.now.date < previous.now.date;
+}
+
+/** Keeps storage and the state equal. Returns a function that stops it. */
 export function startStorageSync(context: AppContext): () => void {
-  return subscribeDebounced(context, isSaveDue, () => {
+  const stopSaving = subscribeDebounced(context, isSaveDue, () => {
     void saveChanges(context);
     void refreshDailyCopy(context);
   });
+  const stopReloading = context.store.subscribe((state, previous) => {
+    if (isReloadDue(state, previous))
+      void loadHistory(context, getFirstRecentMonth(state.now.date));
+  });
+  return () => {
+    stopSaving();
+    stopReloading();
+  };
 }

@@ -1,0 +1,61 @@
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+
+const NOW = new Date('2027-03-17T10:06:00Z');
+
+export async function waitForPreview(page: Page) {
+  await page.waitForFunction(() => window.dayrung !== undefined);
+}
+
+/** Opens the empty preview on Wednesday 17 March 2027, and fails a test on any console warning. */
+export const test = baseTest.extend({
+  async page({ page }, runTest) {
+    const consoleMessages: string[] = [];
+    page.on('console', (message) => {
+      if (['warning', 'error'].includes(message.type())) consoleMessages.push(message.text());
+    });
+    page.on('pageerror', (error) => consoleMessages.push(error.message));
+    await page.clock.install({ time: NOW });
+    await page.goto('/');
+    await waitForPreview(page);
+
+    await runTest(page);
+
+    expect(consoleMessages).toEqual([]);
+  },
+});
+
+export function loadSampleData(page: Page) {
+  return page.evaluate(() => window.dayrung.loadSampleData());
+}
+
+export function loadDocument(page: Page, document: object) {
+  return page.evaluate((json) => window.dayrung.loadDocument(json), JSON.stringify(document));
+}
+
+/** An open dialog comes last in the page, so its button is preferred to one behind it. */
+export function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** The accessible name of a task row starts with the task's title. */
+export function getRow(page: Page, title: string) {
+  return page.getByRole('button', { name: new RegExp(`^${title}(,|$)`) });
+}
+
+/** Presses the center of `element` and moves sideways by `distance`, without releasing. */
+export async function startSwipe(element: Locator, distance: number) {
+  const { mouse } = element.page();
+  await element.hover();
+  const { x, y, width, height } = await element.boundingBox();
+  await mouse.down();
+  await mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
+}
+
+export async function swipe(element: Locator, distance: number) {
+  await startSwipe(element, distance);
+  await element.page().mouse.up();
+}

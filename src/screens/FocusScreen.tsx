@@ -28,7 +28,7 @@ export function FocusScreen({ navigation, route }: RootScreenProps<'Focus'>): Re
   const settings = useAppState((state) => state.data.settings);
   const storedTimer = useTimer();
   // Nothing is stored before the first Start, so leaving the screen leaves no timer behind.
-  const [draftTaskId, setDraftTaskId] = useState(route.params?.taskId ?? null);
+  const [draftTaskId, setDraftTaskId] = useState<string | null>(null);
   const timer = storedTimer ?? createTimer(settings, draftTaskId);
   const [isStopDialogOpen, setStopDialogOpen] = useState(false);
 
@@ -65,12 +65,14 @@ export function FocusScreen({ navigation, route }: RootScreenProps<'Focus'>): Re
         <View style={styles.gap} />
         <TimerHint timer={timer} />
         <View style={styles.gap} />
-        <TimerControls
-          timer={timer}
-          hasStarted={storedTimer !== null}
-          onStop={() => setStopDialogOpen(true)}
-        />
-        <NotificationsOffNote />
+        <View style={styles.footer}>
+          <TimerControls
+            timer={timer}
+            hasStarted={storedTimer !== null}
+            onStop={() => setStopDialogOpen(true)}
+          />
+          <NotificationsOffNote />
+        </View>
         <View style={styles.gap} />
       </ScrollView>
       {isStopDialogOpen && (
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACING.page,
   },
+  footer: { gap: SPACING.md },
   heading: { gap: SPACING.xs },
   // Shrinks on a short screen before the content has to scroll.
   gap: { flexGrow: 1, minHeight: SPACING.md, maxHeight: SPACING.xl + SPACING.xs },

@@ -34,7 +34,7 @@ export function IntervalStrip({ timer }: { timer: TimerState }): ReactElement {
           />
         ))}
       </View>
-      <AppText variant="detail" color="onSurfaceVariant" isTabular>
+      <AppText variant="detail" color="onSurfaceVariant">
         {t('focus.interval', { number: intervalNumber, total: intervalCount })}
       </AppText>
     </View>

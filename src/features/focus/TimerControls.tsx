@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import type { TimerState } from '../../domain/focus/timerState';
@@ -11,8 +11,8 @@ import { pauseFocusTimer, runFocusTimer, skipFocusPhase } from '../../store/acti
 import { useAppContext } from '../../store/hooks';
 import { SIZES, SPACING } from '../../theme/tokens';
 
-/** Fits all three buttons, so that the ring does not move when Skip and Stop appear. */
-const RESERVED_HEIGHT = 2 * SIZES.button + SIZES.touchTarget + 2 * SPACING.sm;
+/** In a shorter window Skip and Stop share a row. */
+const MIN_STACKED_WINDOW_HEIGHT = 700;
 
 interface TimerControlsProps {
   timer: TimerState;
@@ -24,6 +24,7 @@ interface TimerControlsProps {
 export function TimerControls({ timer, hasStarted, onStop }: TimerControlsProps): ReactElement {
   const { t } = useTranslation();
   const context = useAppContext();
+  const isShortWindow = useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
   const isRunning = timer.status === 'running';
 
   return (
@@ -35,21 +36,33 @@ export function TimerControls({ timer, hasStarted, onStop }: TimerControlsProps)
           isRunning ? pauseFocusTimer(context) : runFocusTimer(context, timer.taskId)
         }
       />
-      {hasStarted && (
-        <>
-          <Button
-            variant="secondary"
-            label={t('focus.controls.skip')}
-            icon={SkipForward}
-            onPress={() => skipFocusPhase(context, timer.phase)}
-          />
-          <Button variant="text" isCompact label={t('focus.controls.stop')} onPress={onStop} />
-        </>
-      )}
+      <View style={isShortWindow ? styles.row : styles.column}>
+        {hasStarted && (
+          <>
+            <Button
+              variant="secondary"
+              label={t('focus.controls.skip')}
+              icon={SkipForward}
+              onPress={() => skipFocusPhase(context, timer.phase)}
+              style={styles.button}
+            />
+            <Button
+              variant={isShortWindow ? 'secondary' : 'text'}
+              label={t('focus.controls.stop')}
+              onPress={onStop}
+              style={styles.button}
+            />
+          </>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { minHeight: RESERVED_HEIGHT, gap: SPACING.sm },
+  controls: { gap: SPACING.sm },
+  // The height is reserved, so that the ring does not move when Skip and Stop appear.
+  column: { minHeight: 2 * SIZES.button + SPACING.sm, gap: SPACING.sm },
+  row: { minHeight: SIZES.button, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
 });

@@ -22,7 +22,7 @@ import { useCountdown } from './useCountdown';
 
 /** The diameter at which the countdown has its full type size. */
 const MAX_DIAMETER = 290;
-const MIN_DIAMETER = 176;
+const MIN_DIAMETER = 190;
 const MAX_WIDTH_FRACTION = 0.75;
 /** The height that the rest of the screen needs. */
 const SURROUNDING_HEIGHT = 470;

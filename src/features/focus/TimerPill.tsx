@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { ProgressRing } from '../../components/ProgressRing';
 import { Touchable } from '../../components/Touchable';
 import type { TimerState } from '../../domain/focus/timerState';
 import { joinFacts } from '../../i18n/format';
+import { useRootNavigation } from '../../navigation/routes';
 import { pauseFocusTimer, runFocusTimer } from '../../store/actions/focusActions';
 import { useAppContext, useTask } from '../../store/hooks';
 import { useAppTheme } from '../../theme/appTheme';
@@ -36,13 +36,11 @@ function useStatusText({ status, phase, taskId }: TimerState): string {
 /** The only part of the pill that renders each second. */
 function OpenTimerButton({ timer }: { timer: TimerState }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useRootNavigation();
   const { remainingSec, ringProgress } = useCountdown(timer);
   const status = useStatusText(timer);
   const { finishedPhase } = timer;
-  const countdown = finishedPhase
-    ? t(`focus.finished.${finishedPhase}`)
-    : formatCountdown(remainingSec);
+  const countdown = finishedPhase ? t('focus.pill.finished') : formatCountdown(remainingSec);
 
   return (
     <Touchable

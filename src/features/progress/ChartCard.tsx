@@ -21,13 +21,11 @@ export function ChartCard({ title, total, totalDetail, children }: ChartCardProp
           {title}
         </AppText>
         {totalDetail !== undefined && (
-          <AppText variant="detail" color="onSurfaceVariant" isTabular>
+          <AppText variant="detail" color="onSurfaceVariant">
             {totalDetail}
           </AppText>
         )}
-        <AppText variant="figure" isTabular>
-          {total}
-        </AppText>
+        <AppText variant="figure">{total}</AppText>
       </View>
       {children}
     </Card>

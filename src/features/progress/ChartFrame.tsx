@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
   },
   rule: { height: SIZES.border },
   yLabel: { position: 'absolute', left: -Y_AXIS_WIDTH, top: -TYPE_SCALE.axis.lineHeight / 2 },
-  plot: { height: PLOT_HEIGHT + 2 * PLOT_PADDING, overflow: 'hidden', pointerEvents: 'none' },
+  plot: { height: PLOT_HEIGHT + 2 * PLOT_PADDING, pointerEvents: 'none' },
   xAxis: { height: X_AXIS_HEIGHT, flexDirection: 'row' },
   xSlot: { flex: 1, alignItems: 'center' },
   xLabel: { position: 'absolute', width: X_LABEL_WIDTH, alignItems: 'center' },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { isWeeklyRange } from '../../domain/progress/progressReport';
@@ -8,7 +9,7 @@ import { useAppTheme } from '../../theme/appTheme';
 import { RADII } from '../../theme/tokens';
 import { ChartCard } from './ChartCard';
 import { ChartFrame, type ChartProps } from './ChartFrame';
-import { BARE_CHART_PROPS } from './chartLayout';
+import { BARE_CHART_PROPS, PLOT_HEIGHT, PLOT_PADDING } from './chartLayout';
 import { formatPercent, formatRelativePeriodName } from './progressText';
 import { SelectedValue } from './SelectedValue';
 import { WeekDays } from './WeekDays';
@@ -36,18 +37,23 @@ function Bars({ report, selectedPeriod, width }: BarsProps): ReactElement {
   });
 
   return (
-    <BarChart
-      {...BARE_CHART_PROPS}
-      data={bars}
-      width={width}
-      maxValue={MAX_PERCENT}
-      barWidth={barWidth}
-      barBorderRadius={Math.min(RADII.bar, barWidth / 2)}
-      spacing={spacing}
-      initialSpacing={spacing / 2}
-      endSpacing={0}
-      pointerConfig={POINTER_CONFIG}
-    />
+    // A margin replaces `initialSpacing`, which the library applies as two nested paddings.
+    <View style={{ marginLeft: spacing / 2 }}>
+      <BarChart
+        {...BARE_CHART_PROPS}
+        data={bars}
+        width={width - spacing / 2}
+        height={PLOT_HEIGHT}
+        yAxisExtraHeight={PLOT_PADDING}
+        maxValue={MAX_PERCENT}
+        barWidth={barWidth}
+        barBorderRadius={Math.min(RADII.bar, barWidth / 2)}
+        spacing={spacing}
+        initialSpacing={0}
+        endSpacing={0}
+        pointerConfig={POINTER_CONFIG}
+      />
+    </View>
   );
 }
 

@@ -14,6 +14,10 @@ import { formatRelativePeriodName } from './progressText';
 import { SelectedValue } from './SelectedValue';
 import { WeekDays } from './WeekDays';
 
+/** The library's canvas ends at its zero line, so it extends below the bottom rule. */
+const CANVAS_HEIGHT = PLOT_HEIGHT + PLOT_PADDING;
+/** The library draws a line chart this much higher than a bar chart. */
+const LINE_OFFSET = 1;
 const LINE_THICKNESS = 2.5;
 const POINT_RADIUS = 3.5;
 /** In a narrower slot the points would merge, so only the selected one is marked. */
@@ -27,9 +31,11 @@ function Line({ report, selectedPeriod, width, axisMax }: LineProps): ReactEleme
   const { colors } = useAppTheme();
   const { periods } = report;
   const slotWidth = width / periods.length;
+  const getPointHeight = ({ focusMin }: ProgressTotals): number =>
+    PLOT_PADDING + (PLOT_HEIGHT * focusMin) / axisMax;
   const markerStyle = {
     left: (periods.indexOf(selectedPeriod) + 0.5) * slotWidth - MARKER_RADIUS,
-    top: PLOT_PADDING + PLOT_HEIGHT * (1 - selectedPeriod.focusMin / axisMax) - MARKER_RADIUS,
+    bottom: getPointHeight(selectedPeriod) - MARKER_RADIUS,
     backgroundColor: colors.surface,
     borderColor: colors.primary,
   };
@@ -38,9 +44,11 @@ function Line({ report, selectedPeriod, width, axisMax }: LineProps): ReactEleme
     <>
       <LineChart
         {...BARE_CHART_PROPS}
-        data={periods.map(({ focusMin }) => ({ value: focusMin }))}
+        data={periods.map((period) => ({ value: getPointHeight(period) }))}
         width={width}
-        maxValue={axisMax}
+        height={CANVAS_HEIGHT}
+        maxValue={CANVAS_HEIGHT}
+        yAxisExtraHeight={PLOT_PADDING + LINE_OFFSET}
         spacing={slotWidth}
         initialSpacing={slotWidth / 2}
         endSpacing={0}

@@ -12,7 +12,7 @@ interface SelectedValueProps {
 /** The line under a chart, such as "Today · 50% · 3 of 6 done". */
 export function SelectedValue({ periodName, value, detail }: SelectedValueProps): ReactElement {
   return (
-    <AppText aria-live="polite" variant="label" isTabular>
+    <AppText aria-live="polite" variant="label">
       {joinFacts(periodName, value)}
       {detail !== undefined && (
         <AppText variant="detail" color="onSurfaceVariant">

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { calculateStreak } from '../../domain/tasks/streak';
 import type { RepeatingTask } from '../../domain/tasks/task';
 import { joinFacts } from '../../i18n/format';
+import { useRootNavigation } from '../../navigation/routes';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { useVisibleState } from './useVisibleState';
@@ -28,7 +28,7 @@ interface StreakRowProps {
 export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const navigation = useNavigation();
+  const navigation = useRootNavigation();
   const history = useVisibleState((state) => state.data.history);
   const today = useVisibleState((state) => state.now.date);
   const streak = useMemo(() => calculateStreak(task, history, today), [history, task, today]);
@@ -54,7 +54,7 @@ export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactEleme
         </View>
         <View style={styles.streak}>
           <Icon icon={Flame} color={streakColor} />
-          <AppText variant="cardTitle" color={streakColor} isTabular>
+          <AppText variant="cardTitle" color={streakColor}>
             {t('progress.number', { value: streak.currentStreak })}
           </AppText>
         </View>

@@ -3,12 +3,10 @@ export const PLOT_HEIGHT = 88;
 export const PLOT_PADDING = 10;
 
 /**
- * Reduces a gifted-charts chart to its marks. `ChartFrame` draws the axes, which the library cannot
- * theme or label for a screen reader, and takes the presses.
+ * Reduces a gifted-charts chart to its marks. `ChartFrame` draws the axes, so that both charts
+ * align, and overlays the press targets, because the library has no accessibility props.
  */
 export const BARE_CHART_PROPS = {
-  height: PLOT_HEIGHT,
-  yAxisExtraHeight: PLOT_PADDING,
   hideAxesAndRules: true,
   yAxisLabelWidth: 0,
   yAxisThickness: 0,

@@ -1,11 +1,14 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 
-import { toIsoMonth } from '../../domain/dates/calendar';
 import type { RepeatingTask } from '../../domain/tasks/task';
 import { groupRepeatingTasks } from '../../domain/tasks/taskGroups';
-import { ALL_MONTHS } from '../../store/actions/historyActions';
-import { useIsHistoryLoaded } from '../../store/useIsHistoryLoaded';
+import { listUnloadedSegments } from '../../storage/manifest';
+import { ALL_MONTHS, loadHistory } from '../../store/actions/historyActions';
+import { useAppContext } from '../../store/hooks';
 import { useVisibleState } from './useVisibleState';
+
+/** Parsing segments occupies the JavaScript thread, so the charts get time to lay out and draw. */
+const HISTORY_LOAD_DELAY_MS = 300;
 
 interface StreakTasks {
   /** Active tasks, then paused ones. */
@@ -15,16 +18,24 @@ interface StreakTasks {
 }
 
 export function useStreakTasks(): StreakTasks {
+  const context = useAppContext();
   const allTasks = useVisibleState((state) => state.data.tasks);
-  const currentMonth = useVisibleState((state) => toIsoMonth(state.now.date));
   const tasks = useMemo(() => {
     const { active, paused } = groupRepeatingTasks(allTasks);
     return [...active, ...paused];
   }, [allTasks]);
 
   const hasTasks = tasks.length > 0;
-  const isLoaded = useIsHistoryLoaded(hasTasks ? ALL_MONTHS : currentMonth);
-  // Counting streaks reads every month, so it waits for a render after the charts' first one.
+  const needsHistory = useVisibleState(
+    ({ manifest }) => hasTasks && listUnloadedSegments(manifest, ALL_MONTHS).length > 0,
+  );
+  useEffect(() => {
+    if (!needsHistory) return;
+    const loadTimeout = setTimeout(() => void loadHistory(context), HISTORY_LOAD_DELAY_MS);
+    return () => clearTimeout(loadTimeout);
+  }, [context, needsHistory]);
+
+  // Counting streaks reads every month, so it never shares the charts' first render.
   const hasRendered = useDeferredValue(true, false);
-  return { tasks, isLoading: hasTasks && !(isLoaded && hasRendered) };
+  return { tasks, isLoading: needsHistory || (hasTasks && !hasRendered) };
 }

@@ -3,13 +3,13 @@ export const focus = {
   finished: { focus: 'Focus finished', short: 'Break finished', long: 'Long break finished' },
   interval: 'Interval {{number}} of {{total}}',
   paused: 'Paused',
-  upNext: 'Up next: {{phase}}',
+  upNext: 'Next: {{phase}}',
   controls: { idle: 'Start', running: 'Pause', paused: 'Resume', skip: 'Skip', stop: 'Stop' },
   hints: {
-    readyForFocus: 'One thing at a time. Start when you’re ready.',
-    readyForBreak: 'Stretch your legs. Start when you’re ready.',
+    readyForFocus: 'One thing at a time.',
+    readyForBreak: 'Time to stretch your legs.',
     nextPhaseAt: '{{phase}} at {{time}}',
-    paused: 'Paused. This time isn’t counted.',
+    paused: 'Paused. Resume when you’re ready.',
     focusedToday: '{{duration}} of focus today',
   },
   task: {
@@ -37,6 +37,7 @@ export const focus = {
   },
   pill: {
     open: 'Open timer, {{countdown}}, {{status}}',
+    finished: 'Time’s up',
     idle: 'Start timer',
     running: 'Pause timer',
     paused: 'Resume timer',

@@ -10,7 +10,7 @@ export const progress = {
   number: '{{value, number}}',
   noValue: '–',
   loading: 'Loading your history…',
-  empty: { title: 'Your progress starts here', message: 'Complete a task to start your chart.' },
+  empty: { title: 'No progress yet', message: 'Complete a task to start your chart.' },
   completion: {
     title: 'Completion',
     total: '{{completedCount, number}} of {{dueCount, number}}',

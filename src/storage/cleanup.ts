@@ -1,48 +1,64 @@
 import { DocumentError } from './documentError';
 import type { KeyValueStore } from './keyValueStore';
-import { type Manifest, parseReferences } from './manifest';
-import { getOwnerKey, parsePartKeys, readJson } from './splitValue';
+import { type Manifest, parseReferences, type References } from './manifest';
+import { getOwnerKey, readValue } from './splitValue';
 import type { StorageContext } from './storageContext';
 import { DAILY_COPY_KEY, isDependentKey, MAIN_KEY } from './storageKeys';
 
-function isDataKey(key: string): boolean {
-  return isDependentKey(key) || getOwnerKey(key) === MAIN_KEY;
+/** Only these keys are overwritten, so only they can have obsolete parts. */
+const OVERWRITTEN_KEYS = [MAIN_KEY, DAILY_COPY_KEY];
+
+type Root = References & { partKeys: string[] };
+
+/**
+ * Sorted, which puts recovery copies before segments. An interrupted removal in this order never
+ * leaves a copy without its segments.
+ */
+async function listDataKeys(keyValueStore: KeyValueStore): Promise<string[]> {
+  const keys = await keyValueStore.getAllKeys();
+  return keys.filter((key) => isDependentKey(key) || getOwnerKey(key) === MAIN_KEY).sort();
 }
 
-/** A missing or damaged copy lists no segment. A failed read rejects, since it may be transient. */
-async function listCopySegmentKeys(keyValueStore: KeyValueStore, key: string): Promise<string[]> {
+/** Reads which other keys the main key or a recovery copy uses. */
+async function readRoot(keyValueStore: KeyValueStore, key: string): Promise<Root | null> {
+  const value = await readValue(keyValueStore, key);
+  return value && { ...parseReferences(value.json), partKeys: value.partKeys };
+}
+
+/** A damaged copy lists no key. A failed read rejects, since it may be transient. */
+async function readCopyRoot(keyValueStore: KeyValueStore, key: string): Promise<Root | null> {
   try {
-    const { segments } = parseReferences(await readJson(keyValueStore, key));
-    return segments.map((segment) => segment.key);
+    return await readRoot(keyValueStore, key);
   } catch (error) {
-    if (error instanceof DocumentError) return [];
+    if (error instanceof DocumentError) return null;
     throw error;
   }
 }
 
-/** Removes the segments, copies and parts that neither `manifest` nor a recovery copy lists. */
+/**
+ * Removes the segments, copies and parts that nothing lists. The stored main key counts as well as
+ * `manifest`: the two differ after a write that took effect and then rejected.
+ */
 export async function removeUnlistedKeys(
   { keyValueStore }: StorageContext,
-  { segments, replacedCopy }: Manifest,
+  manifest: Manifest,
 ): Promise<void> {
-  const copyKeys = replacedCopy ? [DAILY_COPY_KEY, replacedCopy.key] : [DAILY_COPY_KEY];
-  const listedKeys = new Set([MAIN_KEY, ...copyKeys, ...segments.map((segment) => segment.key)]);
-  for (const copyKey of copyKeys) {
-    for (const key of await listCopySegmentKeys(keyValueStore, copyKey)) listedKeys.add(key);
-  }
+  const roots = [manifest, await readRoot(keyValueStore, MAIN_KEY)];
+  const copyKeys = new Set([
+    DAILY_COPY_KEY,
+    ...roots.flatMap((root) => root?.replacedCopy?.key ?? []),
+  ]);
+  for (const copyKey of copyKeys) roots.push(await readCopyRoot(keyValueStore, copyKey));
 
-  // Only these two keys are overwritten, so only they can have obsolete parts.
-  const overwrittenKeys = [MAIN_KEY, DAILY_COPY_KEY];
-  const keys = (await keyValueStore.getAllKeys()).filter(isDataKey);
-  for (const ownerKey of overwrittenKeys) {
-    const hasParts = keys.some((key) => key !== ownerKey && getOwnerKey(key) === ownerKey);
-    const value = hasParts ? await keyValueStore.getItem(ownerKey) : null;
-    for (const partKey of parsePartKeys(value ?? '')) listedKeys.add(partKey);
-  }
-
-  for (const key of keys) {
+  const listedKeys = new Set([
+    MAIN_KEY,
+    ...copyKeys,
+    ...roots.flatMap((root) => root?.partKeys ?? []),
+    ...roots.flatMap((root) => root?.segments.map((segment) => segment.key) ?? []),
+  ]);
+  for (const key of await listDataKeys(keyValueStore)) {
     const ownerKey = getOwnerKey(key);
-    const isListed = listedKeys.has(overwrittenKeys.includes(ownerKey) ? key : ownerKey);
+    const isListed = listedKeys.has(OVERWRITTEN_KEYS.includes(ownerKey) ? key : ownerKey);
     if (!isListed) await keyValueStore.removeItem(key);
   }
 }
@@ -52,8 +68,7 @@ export async function removeUnlistedKeys(
  * key beside other keys is a failed read.
  */
 export async function removeAllKeys({ keyValueStore }: StorageContext): Promise<void> {
-  const keys = await keyValueStore.getAllKeys();
-  for (const key of keys.filter(isDataKey)) {
+  for (const key of await listDataKeys(keyValueStore)) {
     if (key !== MAIN_KEY) await keyValueStore.removeItem(key);
   }
   await keyValueStore.removeItem(MAIN_KEY);

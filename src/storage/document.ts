@@ -17,7 +17,7 @@ import {
   type RecordLists,
   toRecordLists,
 } from './recordLists';
-import { snoozeSchema, timerStateSchema } from './schema/recordSchemas';
+import { snoozesSchema, timerStateSchema } from './schema/recordSchemas';
 import { parseSettings } from './schema/settingsSchema';
 
 const SCHEMA_VERSION = 1;
@@ -35,7 +35,7 @@ export interface ParsedDocument {
 const versionSchema = v.object({ settings: v.object({ schemaVersion: v.number() }) });
 
 const stateSchema = v.object({
-  snoozes: v.fallback(v.array(snoozeSchema), () => []),
+  snoozes: v.fallback(snoozesSchema, () => []),
   timerState: v.fallback(v.nullable(timerStateSchema), null),
   settings: v.optional(v.unknown()),
 });

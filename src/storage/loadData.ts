@@ -10,7 +10,7 @@ import {
   type ParsedRecords,
   parseRecordLists,
 } from './recordLists';
-import { readJson } from './splitValue';
+import { readJson, readValue, type StoredValue } from './splitValue';
 import type { StorageContext } from './storageContext';
 import { isDependentKey, MAIN_KEY } from './storageKeys';
 
@@ -19,26 +19,26 @@ export interface StoredData {
   manifest: Manifest;
 }
 
-async function readRequiredJson({ keyValueStore }: StorageContext, key: string): Promise<unknown> {
-  const json = await readJson(keyValueStore, key);
-  if (json === undefined) throw new DocumentError('missingValue', `Key ${key} does not exist.`);
-  return json;
-}
-
-function parseStoredData(json: unknown, { regionalSettings }: StorageContext): StoredData {
+function parseStoredData(
+  { json, partKeys }: StoredValue,
+  { regionalSettings }: StorageContext,
+): StoredData {
   const { data, invalidRecords } = parseDocument(json, regionalSettings);
   const references = parseReferences(json);
   const segments = references.segments.map((segment): Segment => ({
     ...segment,
     status: 'unloaded',
   }));
-  return { data, manifest: { ...references, segments, invalidRecords, hasMainKey: true } };
+  return {
+    data,
+    manifest: { ...references, segments, invalidRecords, hasMainKey: true, partKeys },
+  };
 }
 
 /** Loads the main key, without its segments. Writes nothing. */
 export async function loadData(context: StorageContext): Promise<StoredData> {
-  const json = await readJson(context.keyValueStore, MAIN_KEY);
-  if (json !== undefined) return parseStoredData(json, context);
+  const value = await readValue(context.keyValueStore, MAIN_KEY);
+  if (value !== null) return parseStoredData(value, context);
 
   const keys = await context.keyValueStore.getAllKeys();
   if (keys.some(isDependentKey)) {
@@ -52,11 +52,12 @@ export async function loadData(context: StorageContext): Promise<StoredData> {
 
 /** Loads a recovery copy, without its segments. */
 export async function loadCopy(context: StorageContext, key: string): Promise<StoredData> {
-  return parseStoredData(await readRequiredJson(context, key), context);
+  const json = await readJson(context.keyValueStore, key);
+  return parseStoredData({ json, partKeys: [] }, context);
 }
 
 export async function readSegment(context: StorageContext, key: string): Promise<ParsedRecords> {
-  const lists = extractRecordLists(await readRequiredJson(context, key));
+  const lists = extractRecordLists(await readJson(context.keyValueStore, key));
   return parseRecordLists(lists, context.regionalSettings.timeZone);
 }
 

@@ -31,20 +31,26 @@ export interface Manifest {
   replacedCopy: RecoveryCopy | null;
   invalidRecords: RecordLists;
   hasMainKey: boolean;
+  /** The keys that the main key's value is split across. */
+  partKeys: string[];
 }
 
+/** An invalid segment entry fails the load, because a save without it would lose its month. */
 const referencesSchema = v.object({
   segments: v.optional(
     v.array(
       v.object({
         key: v.string(),
         month: v.pipe(v.string(), v.regex(/^\d{4}-\d\d$/)),
-        completedTodoCount: countSchema,
+        completedTodoCount: v.fallback(countSchema, 0),
       }),
     ),
     () => [],
   ),
-  replacedCopy: v.nullish(v.object({ key: v.string(), copiedAt: instantSchema }), null),
+  replacedCopy: v.fallback(
+    v.nullable(v.object({ key: v.string(), copiedAt: instantSchema })),
+    null,
+  ),
 });
 
 /** The fields that the main key has in addition to the document: the other keys that it uses. */
@@ -56,13 +62,14 @@ export function createEmptyManifest(): Manifest {
     replacedCopy: null,
     invalidRecords: createEmptyLists(),
     hasMainKey: false,
+    partKeys: [],
   };
 }
 
 export function parseReferences(json: unknown): References {
   const result = v.safeParse(referencesSchema, json);
   if (result.success) return result.output;
-  throw new DocumentError('notDocument', 'The segments or replacedCopy field is invalid.');
+  throw new DocumentError('notDocument', 'The segments field is invalid.');
 }
 
 export function toReferences({ segments, replacedCopy }: Manifest): References {
@@ -88,7 +95,10 @@ export function listUnloadedSegments({ segments }: Manifest, startMonth: IsoMont
     .sort((first, second) => (first.month < second.month ? 1 : -1));
 }
 
-export function listUnreadableMonths({ segments }: Manifest): IsoMonth[] {
-  const months = segments.filter(({ status }) => status === 'unreadable').map(({ month }) => month);
-  return [...new Set(months)].sort();
+export function listUnreadableSegments({ segments }: Manifest): Segment[] {
+  return segments.filter(({ status }) => status === 'unreadable');
+}
+
+export function listUnreadableMonths(manifest: Manifest): IsoMonth[] {
+  return [...new Set(listUnreadableSegments(manifest).map(({ month }) => month))].sort();
 }

@@ -28,7 +28,7 @@ const listSchema = v.custom<unknown[]>(Array.isArray);
 const recordListsSchema = v.object({
   tasks: listSchema,
   completions: listSchema,
-  skips: v.optional(listSchema, () => []),
+  skips: v.nullish(listSchema, () => []),
   focusSessions: listSchema,
 });
 
@@ -80,9 +80,10 @@ function parseItems<Output>(
 /** A task whose id repeats an earlier one is invalid. */
 function parseTasks(items: unknown[], invalidItems: unknown[]): Task[] {
   const tasksById = new Map<string, Task>();
-  for (const task of parseItems(taskSchema, items, invalidItems)) {
-    if (tasksById.has(task.id)) invalidItems.push(task);
-    else tasksById.set(task.id, task);
+  for (const item of items) {
+    const { success, output } = v.safeParse(taskSchema, item);
+    if (success && !tasksById.has(output.id)) tasksById.set(output.id, output);
+    else invalidItems.push(item);
   }
   return [...tasksById.values()];
 }

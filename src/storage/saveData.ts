@@ -18,30 +18,25 @@ export interface SaveResult {
 /** Receives the completed fraction, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
-/** Lists the segments that a save keeps: those not in memory, and old months that are unchanged. */
-function listCurrentSegments(
-  { data, manifest }: StoredData,
-  firstRecentMonth: IsoMonth,
-): Segment[] {
+type MonthEntry = [IsoMonth, HistoryRecords];
+
+/** Lists the segments that a save keeps: those not in memory, and those that are unchanged. */
+function listCurrentSegments({ data, manifest }: StoredData): Segment[] {
   return manifest.segments.filter(
     ({ status, month, savedRecords }) =>
-      status !== 'loaded' ||
-      (month < firstRecentMonth &&
-        savedRecords !== undefined &&
-        savedRecords === data.history[month]),
+      status !== 'loaded' || (savedRecords !== undefined && savedRecords === data.history[month]),
   );
 }
 
-/** Lists the months in memory that belong in a segment and differ from the stored one. */
-export function listMonthsToArchive(
-  { data, manifest }: StoredData,
-  today: IsoDate,
-): [IsoMonth, HistoryRecords][] {
-  const firstRecentMonth = getFirstRecentMonth(today);
+/** Lists the months in memory that no segment holds in their current state. */
+function listUnarchivedMonths({ data, manifest }: StoredData): MonthEntry[] {
   const savedMonths = new Set(manifest.segments.map((segment) => segment.savedRecords));
-  return Object.entries(data.history).filter(
-    ([month, records]) => month < firstRecentMonth && !savedMonths.has(records),
-  );
+  return Object.entries(data.history).filter(([, records]) => !savedMonths.has(records));
+}
+
+export function listMonthsToArchive(stored: StoredData, today: IsoDate): MonthEntry[] {
+  const firstRecentMonth = getFirstRecentMonth(today);
+  return listUnarchivedMonths(stored).filter(([month]) => month < firstRecentMonth);
 }
 
 async function writeSegment(
@@ -70,9 +65,8 @@ export async function saveData(
   onProgress?: ProgressListener,
 ): Promise<SaveResult> {
   const { data, manifest: previousManifest } = stored;
-  const firstRecentMonth = getFirstRecentMonth(today);
   const monthsToArchive = listMonthsToArchive(stored, today);
-  const segments = listCurrentSegments(stored, firstRecentMonth);
+  const segments = listCurrentSegments(stored);
   const hasObsoleteSegment = segments.length < previousManifest.segments.length;
 
   // A segment without a main key is a failed read, so an interruption must not leave that state.
@@ -83,12 +77,13 @@ export async function saveData(
   }
 
   const manifest = { ...previousManifest, segments, hasMainKey: true };
-  const history = Object.fromEntries(
-    Object.entries(data.history).filter(([month]) => month >= firstRecentMonth),
-  );
-  const { isSplit } = await writeJson(context, MAIN_KEY, {
+  const history = Object.fromEntries(listUnarchivedMonths({ data, manifest }));
+  const partKeys = await writeJson(context, MAIN_KEY, {
     ...toDocument({ ...data, history }, manifest.invalidRecords),
     ...toReferences(manifest),
   });
-  return { manifest, needsCleanup: isSplit || hasObsoleteSegment };
+  return {
+    manifest: { ...manifest, partKeys },
+    needsCleanup: hasObsoleteSegment || previousManifest.partKeys.length > 0,
+  };
 }

@@ -8,11 +8,22 @@ import type { StorageContext } from './storageContext';
 const MAX_VALUE_BYTES = 1_000_000;
 /** A UTF-16 code unit takes at most three bytes in UTF-8. */
 const MAX_PART_LENGTH = Math.floor(MAX_VALUE_BYTES / 3);
+/**
+ * On iOS, AsyncStorage keeps a shorter value in its index file, and deletes the previous value's
+ * own file before it writes the index. Padding with spaces keeps every overwrite atomic.
+ */
+const MIN_VALUE_LENGTH = 1025;
 const PART_KEY_SEPARATOR = ':part:';
 const PART_LIST_PREFIX = '{"partKeys":';
 const HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]/;
 
 const partListSchema = v.object({ partKeys: v.array(v.string()) });
+
+export interface StoredValue {
+  json: unknown;
+  /** Empty unless the value is split. */
+  partKeys: string[];
+}
 
 function fitsInOneValue(text: string): boolean {
   return text.length <= MAX_PART_LENGTH || new TextEncoder().encode(text).length <= MAX_VALUE_BYTES;
@@ -32,7 +43,7 @@ function splitText(text: string): string[] {
 }
 
 /** Returns the keys that `value` is split across; none if it holds its text itself. */
-export function parsePartKeys(value: string): string[] {
+function parsePartKeys(value: string): string[] {
   if (!value.startsWith(PART_LIST_PREFIX)) return [];
   const partList = parseJson(value);
   return v.is(partListSchema, partList) ? partList.partKeys : [];
@@ -45,17 +56,17 @@ export function getOwnerKey(key: string): string {
 
 /**
  * Stores `json` under `key`. Text over the size limit goes to new part keys first, so writing `key`
- * switches from the old value to the new one atomically.
+ * switches from the old value to the new one atomically. Resolves to the part keys.
  */
 export async function writeJson(
   { keyValueStore, createId }: StorageContext,
   key: string,
   json: object,
-): Promise<{ isSplit: boolean }> {
+): Promise<string[]> {
   const text = JSON.stringify(json);
   if (fitsInOneValue(text)) {
-    await keyValueStore.setItem(key, text);
-    return { isSplit: false };
+    await keyValueStore.setItem(key, text.padEnd(MIN_VALUE_LENGTH));
+    return [];
   }
 
   const partKeys: string[] = [];
@@ -64,16 +75,19 @@ export async function writeJson(
     await keyValueStore.setItem(partKey, part);
     partKeys.push(partKey);
   }
-  await keyValueStore.setItem(key, JSON.stringify({ partKeys }));
-  return { isSplit: true };
+  await keyValueStore.setItem(key, JSON.stringify({ partKeys }).padEnd(MIN_VALUE_LENGTH));
+  return partKeys;
 }
 
-/** Reads what `writeJson` stored. Resolves to undefined if `key` does not exist. */
-export async function readJson(keyValueStore: KeyValueStore, key: string): Promise<unknown> {
+/** Reads what `writeJson` stored. Resolves to null if `key` does not exist. */
+export async function readValue(
+  keyValueStore: KeyValueStore,
+  key: string,
+): Promise<StoredValue | null> {
   const value = await keyValueStore.getItem(key);
-  if (value === null) return undefined;
+  if (value === null) return null;
   const partKeys = parsePartKeys(value);
-  if (partKeys.length === 0) return parseJson(value);
+  if (partKeys.length === 0) return { json: parseJson(value), partKeys };
 
   const parts: string[] = [];
   for (const partKey of partKeys) {
@@ -81,5 +95,12 @@ export async function readJson(keyValueStore: KeyValueStore, key: string): Promi
     if (part === null) throw new DocumentError('missingValue', `Part ${partKey} does not exist.`);
     parts.push(part);
   }
-  return parseJson(parts.join(''));
+  return { json: parseJson(parts.join('')), partKeys };
+}
+
+/** Rejects with a `DocumentError` if `key` does not exist. */
+export async function readJson(keyValueStore: KeyValueStore, key: string): Promise<unknown> {
+  const value = await readValue(keyValueStore, key);
+  if (value === null) throw new DocumentError('missingValue', `Key ${key} does not exist.`);
+  return value.json;
 }

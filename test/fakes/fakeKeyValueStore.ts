@@ -8,11 +8,15 @@ export interface StorageOperation {
   key?: string;
 }
 
+type FailurePredicate = (operation: StorageOperation) => boolean;
+
+export type FailureTiming = 'beforeEffect' | 'afterEffect';
+
 export interface FakeKeyValueStore extends KeyValueStore {
   values: Map<string, string>;
   operations: StorageOperation[];
-  /** Rejects, without effect, each later operation that `shouldFail` selects. Null recovers. */
-  setFailure(shouldFail: ((operation: StorageOperation) => boolean) | null): void;
+  /** Rejects each later operation that `shouldFail` selects, by default without effect. Null recovers. */
+  setFailure(shouldFail: FailurePredicate | null, timing?: FailureTiming): void;
 }
 
 export function createFakeKeyValueStore(
@@ -20,39 +24,44 @@ export function createFakeKeyValueStore(
 ): FakeKeyValueStore {
   const values = new Map(initialValues);
   const operations: StorageOperation[] = [];
-  let shouldFail: ((operation: StorageOperation) => boolean) | null = null;
+  let shouldFail: FailurePredicate | null = null;
+  let failureTiming: FailureTiming = 'beforeEffect';
 
-  function recordOperation(operation: StorageOperation): void {
+  async function runOperation<Result>(
+    operation: StorageOperation,
+    run: () => Result,
+  ): Promise<Result> {
     operations.push(operation);
-    if (shouldFail?.(operation)) throw new Error(`Injected failure of ${operation.method}.`);
+    if (!shouldFail?.(operation)) return run();
+    if (failureTiming === 'afterEffect') run();
+    throw new Error(`Injected failure of ${operation.method}.`);
+  }
+
+  function getValue(key: string): string | null {
+    const value = values.get(key) ?? null;
+    if (value !== null && Buffer.byteLength(value) > READ_LIMIT_BYTES) {
+      throw new Error(`The value of ${key} exceeds the read limit of ${READ_LIMIT_BYTES} bytes.`);
+    }
+    return value;
   }
 
   return {
     values,
     operations,
-    setFailure(predicate) {
+    setFailure(predicate, timing = 'beforeEffect') {
       shouldFail = predicate;
+      failureTiming = timing;
     },
-    async getItem(key) {
-      recordOperation({ method: 'getItem', key });
-      const value = values.get(key) ?? null;
-      if (value !== null && Buffer.byteLength(value) > READ_LIMIT_BYTES) {
-        throw new Error(`The value of ${key} exceeds the read limit of ${READ_LIMIT_BYTES} bytes.`);
-      }
-      return value;
-    },
-    async setItem(key, value) {
-      recordOperation({ method: 'setItem', key });
-      // Native storage holds UTF-8, which cannot represent half of a surrogate pair.
-      values.set(key, Buffer.from(value).toString());
-    },
-    async removeItem(key) {
-      recordOperation({ method: 'removeItem', key });
-      values.delete(key);
-    },
-    async getAllKeys() {
-      recordOperation({ method: 'getAllKeys' });
-      return [...values.keys()];
-    },
+    getItem: (key) => runOperation({ method: 'getItem', key }, () => getValue(key)),
+    setItem: (key, value) =>
+      runOperation({ method: 'setItem', key }, () => {
+        // Native storage holds UTF-8, which cannot represent half of a surrogate pair.
+        values.set(key, Buffer.from(value).toString());
+      }),
+    removeItem: (key) =>
+      runOperation({ method: 'removeItem', key }, () => {
+        values.delete(key);
+      }),
+    getAllKeys: () => runOperation({ method: 'getAllKeys' }, () => [...values.keys()]),
   };
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { TIMER_PHASES, TIMER_STATUSES } from '../../domain/focus/timerState';
-import { countSchema, dateSchema, idSchema, instantSchema } from './primitives';
+import { countSchema, dateSchema, durationSchema, idSchema, instantSchema } from './primitives';
 
 const occurrenceEntries = { taskId: idSchema, date: dateSchema };
 
@@ -13,15 +13,21 @@ export const completionSchema = v.object({
 
 export const skipSchema = v.object(occurrenceEntries);
 
-export const snoozeSchema = v.object({ ...occurrenceEntries, fireAt: instantSchema });
+const snoozeSchema = v.object({ ...occurrenceEntries, fireAt: instantSchema });
+
+/** Drops only the invalid snoozes. */
+export const snoozesSchema = v.pipe(
+  v.array(v.unknown()),
+  v.transform((items) => items.filter((item) => v.is(snoozeSchema, item))),
+);
 
 export const focusSessionSchema = v.object({
   id: idSchema,
   taskId: v.nullish(idSchema, null),
   phase: v.picklist(TIMER_PHASES),
-  plannedMin: countSchema,
-  actualSec: countSchema,
-  date: v.optional(dateSchema),
+  plannedMin: durationSchema,
+  actualSec: durationSchema,
+  date: v.nullish(dateSchema),
   startedAt: instantSchema,
   endedAt: instantSchema,
   completed: v.boolean(),
@@ -33,10 +39,10 @@ export const timerStateSchema = v.pipe(
     phase: v.picklist(TIMER_PHASES),
     intervalIndex: countSchema,
     taskId: v.nullish(idSchema, null),
-    plannedMin: v.optional(v.pipe(countSchema, v.minValue(1))),
+    plannedMin: v.nullish(v.pipe(countSchema, v.minValue(1))),
     startedAt: v.nullish(instantSchema, null),
     endsAt: v.nullish(instantSchema, null),
-    remainingSec: countSchema,
+    remainingSec: v.pipe(v.nullish(durationSchema, 0), v.transform(Math.ceil)),
     scheduledNotificationId: v.nullish(v.string(), null),
     finishedPhase: v.optional(v.picklist(TIMER_PHASES)),
   }),

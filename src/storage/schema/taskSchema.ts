@@ -1,12 +1,9 @@
 import * as v from 'valibot';
 
 import {
-  countCharacters,
   DAY_OF_MONTH_RANGE,
   DURATION_RANGE_MIN,
   EVERY_N_DAYS_RANGE,
-  MAX_NOTES_LENGTH,
-  MAX_TITLE_LENGTH,
   REMINDER_OFFSET_RANGE_MIN,
   type Task,
   TASK_COLORS,
@@ -20,6 +17,10 @@ import {
   weekdaySchema,
 } from './primitives';
 
+/** Above the editor's limits, so that a long title does not hide a task and its history. */
+const MAX_TEXT_LENGTH = 2000;
+
+const flagSchema = v.nullish(v.boolean(), false);
 const weekdaysSchema = v.array(weekdaySchema);
 const everyNDaysSchema = createIntegerSchema(EVERY_N_DAYS_RANGE);
 const dayOfMonthSchema = createIntegerSchema(DAY_OF_MONTH_RANGE);
@@ -43,29 +44,24 @@ const recurrenceSchema = v.variant('mode', [
   v.object({ mode: v.literal('monthly'), ...recurrenceEntries, dayOfMonth: dayOfMonthSchema }),
 ]);
 
-const scheduleEntries = { recurrence: recurrenceSchema, paused: v.optional(v.boolean(), false) };
+const scheduleEntries = { recurrence: recurrenceSchema, paused: flagSchema };
 
 const scheduleHistorySchema = v.pipe(
   v.array(v.object({ ...scheduleEntries, endDate: dateSchema })),
   v.checkItems((period, index, periods) => period.endDate > (periods[index - 1]?.endDate ?? '')),
 );
 
-function createTextSchema(maxLength: number): v.GenericSchema<string> {
-  return v.pipe(
-    v.string(),
-    v.check((text) => text.length <= maxLength || countCharacters(text) <= maxLength),
-  );
-}
+const textSchema = v.pipe(v.string(), v.maxLength(MAX_TEXT_LENGTH));
 
 const taskEntries = {
   id: idSchema,
-  title: v.pipe(createTextSchema(MAX_TITLE_LENGTH), v.regex(/\S/)),
-  notes: v.nullish(createTextSchema(MAX_NOTES_LENGTH), ''),
+  title: v.pipe(textSchema, v.regex(/\S/)),
+  notes: v.nullish(textSchema, ''),
   startTime: v.nullish(timeSchema, null),
   durationMin: v.nullish(createIntegerSchema(DURATION_RANGE_MIN), null),
-  reminderEnabled: v.optional(v.boolean(), false),
+  reminderEnabled: flagSchema,
   reminderOffsetMin: v.nullish(createIntegerSchema(REMINDER_OFFSET_RANGE_MIN), 0),
-  alarm: v.optional(v.boolean(), false),
+  alarm: flagSchema,
   color: v.fallback(v.picklist(TASK_COLORS), TASK_COLORS[0]),
   createdAt: instantSchema,
   updatedAt: instantSchema,
@@ -79,7 +75,7 @@ export const taskSchema: v.GenericSchema<unknown, Task> = v.variant('kind', [
     ...taskEntries,
     ...scheduleEntries,
     kind: v.literal('repeating'),
-    scheduleHistory: v.optional(scheduleHistorySchema, () => []),
+    scheduleHistory: v.nullish(scheduleHistorySchema, () => []),
     importedThroughDate: v.optional(dateSchema),
     date: unusedFieldSchema,
     completedAt: unusedFieldSchema,

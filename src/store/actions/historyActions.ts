@@ -1,6 +1,11 @@
 import type { IsoMonth } from '../../domain/dates/calendar';
 import { mergeSegment, readSegment, type StoredData } from '../../storage/loadData';
-import { listUnloadedSegments, type Segment } from '../../storage/manifest';
+import {
+  listUnloadedSegments,
+  listUnreadableSegments,
+  type Manifest,
+  type Segment,
+} from '../../storage/manifest';
 import type { ParsedRecords } from '../../storage/recordLists';
 import type { StorageContext } from '../../storage/storageContext';
 import type { AppContext } from '../appContext';
@@ -33,12 +38,16 @@ export async function readSegments(
     );
 }
 
-function loadNextBatch(context: AppContext, startMonth: IsoMonth): Promise<void> {
+/** `selectSegments` runs inside the storage job, because an earlier job may change the manifest. */
+function loadSegments(
+  context: AppContext,
+  selectSegments: (manifest: Manifest) => Segment[],
+): Promise<void> {
   const { store } = context;
   return context.runStorageJob(async (storage) => {
-    const segments = listUnloadedSegments(store.getState().manifest, startMonth);
+    const segments = selectSegments(store.getState().manifest);
     if (segments.length === 0) return;
-    const merge = await readSegments(context, storage, segments.slice(0, SEGMENTS_PER_BATCH));
+    const merge = await readSegments(context, storage, segments);
     store.setState((state) => {
       const { data, manifest } = merge(state);
       // Loading is not a change, so it must not cause a save.
@@ -47,9 +56,22 @@ function loadNextBatch(context: AppContext, startMonth: IsoMonth): Promise<void>
   });
 }
 
-/** Loads the segments of `startMonth` and later, newest first. A failed one is marked unreadable. */
+/** Reads each unreadable segment once more, since its failure may have been transient. */
+async function retryUnreadableSegments(context: AppContext): Promise<void> {
+  for (const { key } of listUnreadableSegments(context.store.getState().manifest)) {
+    await loadSegments(context, (manifest) =>
+      listUnreadableSegments(manifest).filter((segment) => segment.key === key),
+    );
+  }
+}
+
+/**
+ * Loads the segments of `startMonth` and later, newest first. A failed one is marked unreadable,
+ * and every later call retries it.
+ */
 export async function loadHistory(context: AppContext, startMonth = ALL_MONTHS): Promise<void> {
   const { store } = context;
+  await retryUnreadableSegments(context);
   const countUnloaded = (): number =>
     listUnloadedSegments(store.getState().manifest, startMonth).length;
   const segmentCount = countUnloaded();
@@ -57,7 +79,9 @@ export async function loadHistory(context: AppContext, startMonth = ALL_MONTHS):
 
   while (countUnloaded() > 0) {
     store.setState({ historyLoadProgress: Math.max(0, 1 - countUnloaded() / segmentCount) });
-    await loadNextBatch(context, startMonth);
+    await loadSegments(context, (manifest) =>
+      listUnloadedSegments(manifest, startMonth).slice(0, SEGMENTS_PER_BATCH),
+    );
   }
   store.setState({ historyLoadProgress: null });
 }

@@ -11,7 +11,7 @@ import { saveData } from '../../storage/saveData';
 import type { StorageContext } from '../../storage/storageContext';
 import { type AppContext, refreshNow } from '../appContext';
 import { loadHistoryWithProgress } from './backupActions';
-import { cleanUpStorage } from './saveActions';
+import { cleanUpStorage, commitOrRollBack } from './saveActions';
 
 export interface ImportReview {
   plans: HabitPlan[];
@@ -80,10 +80,9 @@ export async function importHabits(
   const now = refreshNow(context);
   const changes = await createImportChanges(plans, now, scaleProgress(reportProgress, 0, 0.3));
   await context.runStorageJob(async (storage) => {
-    try {
-      await commitChanges(context, storage, changes, scaleProgress(reportProgress, 0.3, 1));
-    } finally {
-      await cleanUpStorage(context, storage);
-    }
+    await commitOrRollBack(context, storage, () =>
+      commitChanges(context, storage, changes, scaleProgress(reportProgress, 0.3, 1)),
+    );
+    await cleanUpStorage(context, storage);
   });
 }

@@ -10,7 +10,27 @@ import { type ProgressListener, saveData, writeEmptyDocument } from '../../stora
 import type { StorageContext } from '../../storage/storageContext';
 import { type AppContext, refreshNow } from '../appContext';
 import { activateData } from './loadActions';
-import { cleanUpStorage, updateDeviceState, writeChanges } from './saveActions';
+import { cleanUpStorage, commitOrRollBack, writeChanges, writeDeviceState } from './saveActions';
+
+async function commitReplacement(
+  context: AppContext,
+  storage: StorageContext,
+  { data, manifest: replacementManifest }: StoredData,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const now = refreshNow(context);
+  const { loadStatus, manifest: currentManifest } = context.store.getState();
+  const hasCurrentData = loadStatus === 'ready' && currentManifest.hasMainKey;
+  const replacedCopy = hasCurrentData
+    ? await writeReplacedCopy(storage, toIsoInstant(now.epochMs))
+    : null;
+
+  // After a failed load the main key may exist, and only the commit may overwrite it.
+  const hasMainKey = hasCurrentData || loadStatus === 'failed';
+  const draft = { data, manifest: { ...replacementManifest, replacedCopy, hasMainKey } };
+  const { manifest } = await saveData(storage, draft, now.date, onProgress);
+  await activateData(context, storage, { data, manifest });
+}
 
 /** Replaces all data, and keeps the current data as a recovery copy. All or nothing. */
 async function replaceData(
@@ -19,20 +39,11 @@ async function replaceData(
   replacement: StoredData,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  await writeChanges(context, storage);
-  const now = refreshNow(context);
-  const { loadStatus, manifest: currentManifest } = context.store.getState();
-  const hasCurrentData = loadStatus === 'ready' && currentManifest.hasMainKey;
-  const replacedCopy = hasCurrentData
-    ? await writeReplacedCopy(storage, toIsoInstant(now.epochMs))
-    : null;
-
-  const { data } = replacement;
-  // After a failed load the main key may exist, and only the commit may overwrite it.
-  const hasMainKey = hasCurrentData || loadStatus === 'failed';
-  const draft = { data, manifest: { ...replacement.manifest, replacedCopy, hasMainKey } };
-  const { manifest } = await saveData(storage, draft, now.date, onProgress);
-  await activateData(context, storage, { data, manifest });
+  const isSaved = await writeChanges(context, storage);
+  if (!isSaved) throw new Error('The recovery copy would lack the unsaved changes.');
+  await commitOrRollBack(context, storage, () =>
+    commitReplacement(context, storage, replacement, onProgress),
+  );
   await cleanUpStorage(context, storage);
 }
 
@@ -54,18 +65,23 @@ export function restoreCopy(context: AppContext, copy: RecoveryCopy): Promise<vo
 }
 
 /** Rejects if a storage call fails; calling it again removes what remains. */
-export async function deleteAllData(context: AppContext): Promise<void> {
+export function deleteAllData(context: AppContext): Promise<void> {
   const { services, store } = context;
-  await context.runStorageJob(async (storage) => {
-    await writeEmptyDocument(storage);
+  return context.runStorageJob(async (storage) => {
+    // After an interruption, the next launch then replaces the daily copy and cleans up at once.
+    await writeDeviceState(context, { dailyCopyDate: null });
+    await commitOrRollBack(context, storage, () => writeEmptyDocument(storage));
     await activateData(context, storage, {
       data: createEmptyData(storage.regionalSettings),
       manifest: createEmptyManifest(),
     });
-    await removeAllKeys(storage);
+    const { hasRequestedPermission } = store.getState().deviceState;
+    await writeDeviceState(context, { ...DEFAULT_DEVICE_STATE, hasRequestedPermission });
+    try {
+      await removeAllKeys(storage);
+    } finally {
+      await services.notifier.cancelAll();
+      services.fileExchange.deleteSharedCopy();
+    }
   });
-  const { hasRequestedPermission } = store.getState().deviceState;
-  await updateDeviceState(context, { ...DEFAULT_DEVICE_STATE, hasRequestedPermission });
-  await services.notifier.cancelAll();
-  services.fileExchange.deleteSharedCopy();
 }

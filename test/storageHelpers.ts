@@ -17,7 +17,7 @@ export const HISTORY_DATES = ['2026-12-10', '2027-01-10', '2027-02-10', '2027-03
 
 /** Open to-dos whose JSON is over 1 MB in UTF-8. */
 export function buildLargeTodos() {
-  return listDates('2027-04-01', 170).map((date) =>
+  return listDates('2027-04-01', 165).map((date) =>
     buildTodo({ title: date, date, notes: '€'.repeat(2000) }),
   );
 }

@@ -227,6 +227,7 @@ test.each(SCENARIOS)(
     for (let seed = FIRST_SEED; caseCount < MIN_CASE_COUNT / SCENARIOS.length; seed += 1) {
       caseCount += await checkScenario(scenario, seed);
     }
+    if (process.env.FAULT_CASE_COUNT) console.info(`${scenario.name}: ${caseCount} cases`);
   },
   TIMEOUT_MS,
 );

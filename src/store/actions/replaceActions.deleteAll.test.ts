@@ -1,0 +1,80 @@
+import { buildData } from '../../../test/factories';
+import { createFakeDevice } from '../../../test/fakes/fakeDevice';
+import { buildReminderTask } from '../../../test/reminderFactories';
+import { flushSubscribers, startWithoutScreens } from '../../../test/startWithoutScreens';
+import {
+  createDeviceWithSegments,
+  launchStore,
+  listKeys,
+  listWrittenKeys,
+  ROUTINE,
+  runStorageSync,
+} from '../../../test/storageHelpers';
+import { buildRunningTimer } from '../../../test/timerFactories';
+import { createEmptyLists } from '../../storage/recordLists';
+import { MAIN_KEY } from '../../storage/storageKeys';
+import { deleteAllData, restoreDocument } from './replaceActions';
+import { updateDeviceState } from './saveActions';
+
+jest.useFakeTimers();
+
+describe('deleting all data', () => {
+  test('removes the segments and both recovery copies, and the main key last', async () => {
+    const device = await createDeviceWithSegments();
+    const context = await launchStore(device);
+    await restoreDocument(context, { data: buildData(), invalidRecords: createEmptyLists() });
+
+    await deleteAllData(context);
+
+    expect(listKeys(device, '')).toEqual(['dayrung:device']);
+    expect(listWrittenKeys(device).at(-1)).toBe(MAIN_KEY);
+  });
+
+  test('keeps only the permission flag of the device state', async () => {
+    const device = await createDeviceWithSegments();
+    const context = await launchStore(device);
+    await updateDeviceState(context, {
+      hasRequestedPermission: true,
+      lastBackupDate: '2027-03-01',
+    });
+
+    await deleteAllData(context);
+
+    const { deviceState } = (await launchStore(device)).store.getState();
+    expect(deviceState).toMatchObject({ hasRequestedPermission: true, lastBackupDate: null });
+  });
+
+  test('clears the notifications, the timer and the widget', async () => {
+    const data = {
+      tasks: [buildReminderTask({ startTime: '10:20' })],
+      timerState: buildRunningTimer(),
+    };
+    const device = createFakeDevice({ data });
+    const { context, stopApp } = await startWithoutScreens(device);
+    device.setTime('2027-03-17 10:15');
+    expect(device.notifier.listDelivered()).toHaveLength(1);
+
+    await deleteAllData(context);
+    await flushSubscribers();
+    stopApp();
+
+    expect([await device.notifier.listPending(), device.notifier.listDelivered()]).toEqual([
+      [],
+      [],
+    ]);
+    expect(context.store.getState().data.timerState).toBeNull();
+    expect(device.widgetUpdater.getSnapshot('2027-03-17')?.items).toEqual([]);
+  });
+
+  test('is finished by the next launch if it was interrupted', async () => {
+    const device = await createDeviceWithSegments();
+    const context = await launchStore(device);
+    device.keyValueStore.setFailure(({ method }) => method === 'removeItem');
+    await expect(deleteAllData(context)).rejects.toThrow('Injected failure');
+    device.keyValueStore.setFailure(null);
+
+    await runStorageSync(await launchStore(device));
+
+    expect([...device.keyValueStore.values.values()].join()).not.toContain(ROUTINE.id);
+  });
+});

@@ -1,13 +1,6 @@
 import { DateTime, IANAZone } from 'luxon';
 
-import {
-  type EpochDay,
-  type IsoDate,
-  MS_PER_DAY,
-  MS_PER_MINUTE,
-  toEpochDay,
-  toIsoDate,
-} from './calendar';
+import { type IsoDate, MS_PER_DAY, MS_PER_MINUTE, toEpochDay, toIsoDate } from './calendar';
 import { type LocalTime, MINUTES_PER_DAY, toLocalTime, toMinuteOfDay } from './localTime';
 
 /** An instant as an ISO 8601 string. */
@@ -24,24 +17,23 @@ export interface ZonedNow {
 const FORMAT_OPTIONS = { zone: 'utc', locale: 'en-US' };
 
 // An offset lookup calls Intl, which is slow on Hermes.
-const utcMidnightOffsetCache = new Map<string, number>();
+const offsetsByTimeZone = new Map<string, Map<number, number>>();
 
 function lookUpOffsetMs(epochMs: number, timeZone: string): number {
-  return IANAZone.create(timeZone).offset(epochMs) * MS_PER_MINUTE;
-}
-
-function getUtcMidnightOffsetMs(epochDay: EpochDay, timeZone: string): number {
-  const cacheKey = `${timeZone} ${epochDay}`;
-  const offsetMs =
-    utcMidnightOffsetCache.get(cacheKey) ?? lookUpOffsetMs(epochDay * MS_PER_DAY, timeZone);
-  utcMidnightOffsetCache.set(cacheKey, offsetMs);
+  const offsets = offsetsByTimeZone.get(timeZone) ?? new Map<number, number>();
+  let offsetMs = offsets.get(epochMs);
+  if (offsetMs === undefined) {
+    offsetMs = IANAZone.create(timeZone).offset(epochMs) * MS_PER_MINUTE;
+    offsetsByTimeZone.set(timeZone, offsets.set(epochMs, offsetMs));
+  }
   return offsetMs;
 }
 
+/** All instants of a UTC day without a transition share two cached lookups. */
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  const utcDay = Math.floor(epochMs / MS_PER_DAY);
-  const dayStartOffsetMs = getUtcMidnightOffsetMs(utcDay, timeZone);
-  const hasTransition = dayStartOffsetMs !== getUtcMidnightOffsetMs(utcDay + 1, timeZone);
+  const dayStartMs = Math.floor(epochMs / MS_PER_DAY) * MS_PER_DAY;
+  const dayStartOffsetMs = lookUpOffsetMs(dayStartMs, timeZone);
+  const hasTransition = dayStartOffsetMs !== lookUpOffsetMs(dayStartMs + MS_PER_DAY, timeZone);
   return hasTransition ? lookUpOffsetMs(epochMs, timeZone) : dayStartOffsetMs;
 }
 

@@ -1,6 +1,8 @@
 import { MS_PER_MINUTE } from '../../domain/dates/calendar';
+import type { LocalTime } from '../../domain/dates/localTime';
 import { toEpochMs, toIsoInstant, toZonedNow } from '../../domain/dates/zonedTime';
 import { getNextPhase } from '../../domain/focus/timerTransitions';
+import { memoizeByReference } from '../../domain/memoizeByReference';
 import type { PlannedNotification } from '../../domain/reminders/notificationPlan';
 import type { PlannedReminder } from '../../domain/reminders/upcomingReminders';
 import type { Settings } from '../../domain/settings/settings';
@@ -14,6 +16,16 @@ function toWallClock(epochMs: number, timeZone: string): LocalNotification['wall
   return toEpochMs(date, time, timeZone) === epochMs ? { date, time } : null;
 }
 
+/** Every reconciliation describes up to 60 reminders, and translation is its costliest step. */
+const getStartTextCache = memoizeByReference<object, Map<string, string>>(() => new Map());
+
+function formatStart(startTime: LocalTime, offsetMin: number, use24h: boolean): string {
+  const time = formatTime(startTime, use24h);
+  return offsetMin === 0
+    ? t('reminders.startsNow', { time })
+    : t('reminders.startsLater', { time, duration: formatDuration(offsetMin) });
+}
+
 function describeStart(reminder: PlannedReminder, use24h: boolean, timeZone: string): string {
   const { startTime, reminderOffsetMin } = reminder.task;
   if (reminder.kind === 'snooze') {
@@ -21,10 +33,11 @@ function describeStart(reminder: PlannedReminder, use24h: boolean, timeZone: str
   }
   // Differs from `startTime` if a clock change skips that time.
   const start = toZonedNow(reminder.fireAtMs + reminderOffsetMin * MS_PER_MINUTE, timeZone);
-  const time = formatTime(start.time, use24h);
-  return reminderOffsetMin === 0
-    ? t('reminders.startsNow', { time })
-    : t('reminders.startsLater', { time, duration: formatDuration(reminderOffsetMin) });
+  const cache = getStartTextCache(reminder.task);
+  const cacheKey = `${start.time} ${use24h}`;
+  const text = cache.get(cacheKey) ?? formatStart(start.time, reminderOffsetMin, use24h);
+  cache.set(cacheKey, text);
+  return text;
 }
 
 export function toLocalNotification(

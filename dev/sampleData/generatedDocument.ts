@@ -36,6 +36,22 @@ function createRoutine(index: number, startDate: IsoDate): RepeatingTask {
   });
 }
 
+/** `taskCount` tasks without history, all due on `today`: half daily routines, half to-dos. */
+export function generateManyTasks(today: IsoDate, taskCount: number): RecordLists {
+  const tasks = listIndexes(taskCount).map((index) => {
+    const fields = {
+      id: formatUuid(index),
+      title: `Task ${index + 1}`,
+      startTime: toLocalTime(360 + ((37 * index) % 960)),
+      reminderEnabled: index % 5 === 0,
+    };
+    return index % 2 === 0
+      ? buildRepeatingTask({ ...fields, recurrence: createRecurrence(today) })
+      : buildTodo({ ...fields, date: today });
+  });
+  return { tasks, completions: [], skips: [], focusSessions: [] };
+}
+
 /** Heavy use for `yearCount` years that end on the day before `today`. */
 export function generateDocument(today: IsoDate, yearCount: number): RecordLists {
   const dayCount = Math.round(yearCount * DAYS_PER_YEAR);

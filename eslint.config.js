@@ -103,6 +103,10 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [PLATFORM_PACKAGES] }] },
   },
   {
+    files: ['dev/index.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['Root$'] }] },
+  },
+  {
     files: ['src/domain/dates/zonedTime.ts'],
     rules: { '@typescript-eslint/no-restricted-imports': 'off' },
   },

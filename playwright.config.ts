@@ -27,8 +27,8 @@ export default defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npm run build:preview && npx expo serve dev --port ${PREVIEW_PORT}`,
-        port: PREVIEW_PORT,
+        command: `npm run build:preview && npx expo serve dev/dist --port ${PREVIEW_PORT}`,
+        url: `http://localhost:${PREVIEW_PORT}`,
         timeout: 600_000,
       },
 });

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
-import { lazy, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import manropeBold from '../assets/fonts/Manrope-Bold.ttf';
@@ -16,12 +16,10 @@ const FONTS = {
 };
 
 // Each runtime evaluates only the modules that it supports.
-const RuntimeRoot = lazy(async () => ({
-  default:
-    Platform.OS === 'web'
-      ? (await import('./browser/BrowserRoot')).BrowserRoot
-      : (await import('./phone/PhoneRoot')).PhoneRoot,
-}));
+const RuntimeRoot: ComponentType =
+  Platform.OS === 'web'
+    ? require('./browser/BrowserRoot').BrowserRoot
+    : require('./phone/PhoneRoot').PhoneRoot;
 
 function DevRoot(): ReactElement | null {
   const [areFontsLoaded] = useFonts(FONTS);

@@ -1,6 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { clickButton, getRow, loadSampleData, openTab, swipe, test } from './previewPage';
+import {
+  clickButton,
+  getRow,
+  hoverAfterLayout,
+  loadSampleData,
+  openTab,
+  swipe,
+  test,
+} from './previewPage';
 
 const SWIPE_DISTANCE = 140;
 
@@ -54,7 +62,7 @@ test('scrolling the time wheel picks a time', async ({ page }) => {
   await clickButton(page, 'Add task');
   await clickButton(page, /^Start time/);
 
-  await page.getByRole('slider', { name: 'Hour' }).hover();
+  await hoverAfterLayout(page.getByRole('slider', { name: 'Hour' }));
   await page.mouse.wheel(0, -176);
   await expect(page.getByRole('slider', { name: 'Hour' })).toHaveAttribute('aria-valuetext', '07');
   await clickButton(page, 'Done');

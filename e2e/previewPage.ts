@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
 const NOW = new Date('2027-03-17T10:06:00Z');
+const LAYOUT_TIMER_MS = 200;
 
 export async function waitForPreview(page: Page) {
   await page.waitForFunction(() => window.dayrung !== undefined);
@@ -8,7 +9,9 @@ export async function waitForPreview(page: Page) {
 
 /** Opens the empty preview on Wednesday 17 March 2027, and fails a test on any console warning. */
 export const test = baseTest.extend({
-  async page({ page }, runTest) {
+  /** Matches the log messages of a failure that the test causes. */
+  expectedLog: [undefined, { option: true }],
+  async page({ page, expectedLog }, runTest) {
     const consoleMessages: string[] = [];
     page.on('console', (message) => {
       if (['warning', 'error'].includes(message.type())) consoleMessages.push(message.text());
@@ -20,7 +23,7 @@ export const test = baseTest.extend({
 
     await runTest(page);
 
-    expect(consoleMessages).toEqual([]);
+    expect(consoleMessages.filter((message) => !expectedLog?.test(message))).toEqual([]);
   },
 });
 
@@ -46,10 +49,16 @@ export function getRow(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title}(,|$)`) });
 }
 
+/** Hovers over `element` once it is stable, and runs the timers that report its layout. */
+export async function hoverAfterLayout(element: Locator) {
+  await element.hover();
+  await element.page().clock.runFor(LAYOUT_TIMER_MS);
+}
+
 /** Presses the center of `element` and moves sideways by `distance`, without releasing. */
 export async function startSwipe(element: Locator, distance: number) {
   const { mouse } = element.page();
-  await element.hover();
+  await hoverAfterLayout(element);
   const { x, y, width, height } = await element.boundingBox();
   await mouse.down();
   await mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });

@@ -64,7 +64,7 @@ export function openTab(name: 'Today' | 'Repeating' | 'To-Do' | 'Progress') {
 }
 
 /** The accessible name of a task row starts with the task's title. */
-export function getRowName(title: string) {
+function getRowName(title: string) {
   return new RegExp(`^${title}(,|$)`);
 }
 

@@ -19,7 +19,7 @@ export function formatDate(date: IsoDate, style: DateStyle): string {
   return formatDatePattern(date, dates.patterns[style]);
 }
 
-export function isSameYear(first: IsoDate, second: IsoDate): boolean {
+function isSameYear(first: IsoDate, second: IsoDate): boolean {
   return first.slice(0, 4) === second.slice(0, 4);
 }
 

@@ -15,7 +15,7 @@ export interface HistoryRecords {
  */
 export type History = Record<IsoMonth, HistoryRecords>;
 
-export function createEmptyRecords(): HistoryRecords {
+function createEmptyRecords(): HistoryRecords {
   return { completions: [], skips: [], focusSessions: [], completedTodos: [] };
 }
 

@@ -7,7 +7,7 @@ export const TIMER_SETTING_RANGES = {
   intervalsBeforeLong: { min: 2, max: 8 },
 };
 
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface Settings {
   focusMin: number;

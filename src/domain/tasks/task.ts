@@ -23,7 +23,7 @@ export const EVERY_N_DAYS_RANGE = { min: 2, max: 30 };
 export const DAY_OF_MONTH_RANGE = { min: 1, max: 31 };
 
 export type TaskColor = (typeof TASK_COLORS)[number];
-export type RecurrenceMode = (typeof RECURRENCE_MODES)[number];
+type RecurrenceMode = (typeof RECURRENCE_MODES)[number];
 
 /** `weekdays`, `everyNDays` and `dayOfMonth` each apply to their own mode only. */
 export interface Recurrence {

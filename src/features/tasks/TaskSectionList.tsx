@@ -5,7 +5,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import type { Task } from '../../domain/tasks/task';
 import type { RowPosition } from './TaskSlice';
 
-export interface TaskSection<Item extends Task> extends ComponentProps<typeof SectionHeader> {
+interface TaskSection<Item extends Task> extends ComponentProps<typeof SectionHeader> {
   /** Empty while the section is collapsed. `count` then gives its size. */
   tasks: Item[];
 }

@@ -54,9 +54,8 @@ export function WeekStrip({ date }: { date: IsoDate }): ReactElement {
           <Icon icon={ChevronLeft} size="sm" color="onSurfaceVariant" />
         </TouchTarget>
         <View role="radiogroup" style={styles.days}>
-          {listDates(getWeekStartDate(date, weekStart), DAYS_PER_WEEK).map((weekDate, index) => (
-            // Keyed by index, so that paging keeps the screen reader's focus.
-            <WeekDay key={index} date={weekDate} isSelected={weekDate === date} />
+          {listDates(getWeekStartDate(date, weekStart), DAYS_PER_WEEK).map((weekDate) => (
+            <WeekDay key={weekDate} date={weekDate} isSelected={weekDate === date} />
           ))}
         </View>
         <TouchTarget

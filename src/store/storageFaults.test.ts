@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import {
   buildCompletions,
@@ -21,6 +22,7 @@ import {
 import { addDays } from '../domain/dates/calendar';
 import { createEmptyLists } from '../storage/recordLists';
 import { findLastGoodCopy } from '../storage/recoveryCopies';
+import { MAIN_KEY } from '../storage/storageKeys';
 import { loadHistory } from './actions/historyActions';
 import { deleteAllData, restoreCopy, restoreDocument } from './actions/replaceActions';
 import { updateSettings } from './actions/settingsActions';
@@ -88,11 +90,6 @@ const SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'a save of a split document',
-    changeData: (data) => ({ ...data, tasks: [...data.tasks!, ...buildLargeTodos()] }),
-    run: completeToday,
-  },
-  {
     name: 'a segment rollover',
     async run(context, device) {
       device.setTime('2027-05-01 00:00');
@@ -122,6 +119,12 @@ const SCENARIOS: Scenario[] = [
     run: (context) => restoreCopy(context, context.store.getState().manifest.replacedCopy!),
   },
 ];
+
+const SPLIT_SCENARIO: Scenario = {
+  name: 'a save of a split document',
+  changeData: (data) => ({ ...data, tasks: [...data.tasks!, ...buildLargeTodos()] }),
+  run: completeToday,
+};
 
 function createDevice(values: Values): FakeDevice {
   return { ...createFakeDevice(), keyValueStore: createFakeKeyValueStore(values) };
@@ -171,18 +174,25 @@ async function runWithFault(
   const { keyValueStore } = device;
   const context = await launchStore(device);
   let operationCount = 0;
-  let valuesAtFault: Values | undefined;
-  keyValueStore.setFailure(() => {
-    if (operationCount === faultIndex + 1) valuesAtFault = new Map(keyValueStore.values);
-    return operationCount++ === faultIndex;
+  // The content of storage at the fault, before each later commit, and at the end.
+  const snapshots: Values[] = [];
+  function takeSnapshot() {
+    if (!shallow(snapshots.at(-1), keyValueStore.values))
+      snapshots.push(new Map(keyValueStore.values));
+  }
+  keyValueStore.setFailure(({ method, key }) => {
+    const index = operationCount++;
+    const isLaterCommit = index > faultIndex && method === 'setItem' && key === MAIN_KEY;
+    if (index === faultIndex + 1 || isLaterCommit) takeSnapshot();
+    return index === faultIndex;
   }, timing);
 
   await scenario.run(context, device, backup).catch((error) => {
     if (faultIndex < 0) throw error;
   });
   keyValueStore.setFailure(null);
-  valuesAtFault ??= new Map(keyValueStore.values);
-  return { context, device, operationCount, valuesAtFault };
+  takeSnapshot();
+  return { context, device, operationCount, snapshots };
 }
 
 /** Interrupts every operation of `scenario` on the data of `seed`. Returns the case count. */
@@ -200,9 +210,11 @@ async function checkScenario(scenario: Scenario, seed: number): Promise<number> 
       const result = await runWithFault(scenario, start, faultIndex, timing);
       const { context, device } = result;
 
-      // The process is killed at the fault.
-      const isWhole = [oldState, newState].includes(await loadState(result.valuesAtFault));
-      expect({ ...fault, isWhole }).toEqual({ ...fault, isWhole: true });
+      // The process is killed at the fault, or while it handles the fault.
+      for (const values of result.snapshots) {
+        const isWhole = [oldState, newState].includes(await loadState(values));
+        expect({ ...fault, isWhole }).toEqual({ ...fault, isWhole: true });
+      }
 
       // The process survives the fault, and later saves and cleans up.
       await loadHistory(context);
@@ -231,3 +243,8 @@ test.each(SCENARIOS)(
   },
   TIMEOUT_MS,
 );
+
+// One seed only: each case parses several megabytes.
+test('interrupting any storage operation of a split save leaves the old or the new state', async () => {
+  expect(await checkScenario(SPLIT_SCENARIO, FIRST_SEED)).toBeGreaterThan(0);
+});

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../theme/appTheme';
@@ -9,20 +8,30 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { useEntranceStyle } from './motion/useEntranceStyle';
-import { TONES } from './tones';
 import { useAnnouncement } from './useAnnouncement';
+
+const MESSAGE_TIMEOUT_MS = 5000;
+/** Long enough to reach the action with a screen reader. */
+const ACTION_TIMEOUT_MS = 10_000;
 
 interface ToastProps {
   message: string;
-  tone?: 'primary' | 'error';
   action?: { label: string; onPress: () => void };
+  onExpire: () => void;
 }
 
-/** The caller positions the toast and decides when to unmount it. */
-export function Toast({ message, tone = 'primary', action }: ToastProps): ReactElement {
+/** The caller positions the toast and unmounts it on `onExpire`. */
+export function Toast({ message, action, onExpire }: ToastProps): ReactElement {
   const { colors, shadows } = useAppTheme();
   const entranceStyle = useEntranceStyle();
   useAnnouncement(message);
+
+  const timeoutMs = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+  const handleTimeout = useEffectEvent(onExpire);
+  useEffect(() => {
+    const timer = setTimeout(() => handleTimeout(), timeoutMs);
+    return () => clearTimeout(timer);
+  }, [timeoutMs]);
 
   return (
     <Animated.View
@@ -32,18 +41,14 @@ export function Toast({ message, tone = 'primary', action }: ToastProps): ReactE
         entranceStyle,
         {
           backgroundColor: colors.surfaceElevated,
-          borderColor: colors[TONES[tone].border],
+          borderColor: colors.primaryOutline,
           boxShadow: shadows.floating,
         },
       ]}
     >
-      {tone === 'error' ? (
-        <Icon icon={CircleAlert} size="xl" color="error" />
-      ) : (
-        <View style={[styles.disc, { backgroundColor: colors.primary }]}>
-          <Icon icon={Check} size="xs" color="onPrimary" isBold />
-        </View>
-      )}
+      <View style={[styles.disc, { backgroundColor: colors.primary }]}>
+        <Icon icon={Check} size="xs" color="onPrimary" isBold />
+      </View>
       <AppText variant="control" style={styles.message}>
         {message}
       </AppText>

@@ -11,14 +11,16 @@ import { HistoryProgress } from '../features/storage/HistoryProgress';
 import { TaskSectionList } from '../features/tasks/TaskSectionList';
 import { TodoRow } from '../features/tasks/TodoRow';
 import { useCompletedTodos } from '../features/tasks/useCompletedTodos';
+import { useLeavingTodos } from '../features/tasks/useLeavingTodos';
 import { useAppState, useToday } from '../store/hooks';
 
 export function TodoScreen(): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'tasks' });
   const tasks = useAppState((state) => state.data.tasks);
-  const { overdue, upcoming, noDate } = groupOpenTodos(tasks, useToday());
+  const leavingTodos = useLeavingTodos();
+  const { overdue, upcoming, noDate } = groupOpenTodos([...tasks, ...leavingTodos], useToday());
   const [isExpanded, setIsExpanded] = useState(false);
-  const completed = useCompletedTodos(isExpanded);
+  const completed = useCompletedTodos(isExpanded, leavingTodos);
   const openCount = overdue.length + upcoming.length + noDate.length;
   const isEmpty = openCount + completed.count === 0;
 
@@ -41,7 +43,9 @@ export function TodoScreen(): ReactElement {
         <ListHeader>
           <TabHeader
             title={t('tabs.Todo')}
-            caption={isEmpty ? t('todo.emptyCaption') : t('todo.openCount', { count: openCount })}
+            caption={
+              openCount === 0 ? t('todo.emptyCaption') : t('todo.openCount', { count: openCount })
+            }
           />
           {openCount === 0 && (
             <EmptyState

@@ -2,6 +2,7 @@ import type { IsoDate } from '../domain/dates/calendar';
 import type { ZonedNow } from '../domain/dates/zonedTime';
 import { createEmptyData, type PlannerData } from '../domain/plannerData';
 import type { RegionalSettings } from '../domain/settings/settings';
+import type { Task } from '../domain/tasks/task';
 import type { DeletedTask } from '../domain/tasks/taskDeletion';
 import type { PermissionStatus } from '../services/notifier/notifier';
 import { DEFAULT_DEVICE_STATE, type DeviceState } from '../storage/deviceState';
@@ -39,6 +40,8 @@ export interface AppState {
 
   /** The date that the Today tab shows; null follows today. */
   selectedDate: IsoDate | null;
+  /** The task that the editor created last. */
+  createdTask: Task | null;
   /** The deletion that Undo would reverse. */
   deletedTask: DeletedTask | null;
 }
@@ -59,6 +62,7 @@ export function createInitialState(now: ZonedNow, regionalSettings: RegionalSett
     isForeground: true,
     permissionStatus: null,
     selectedDate: null,
+    createdTask: null,
     deletedTask: null,
   };
 }

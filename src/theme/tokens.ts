@@ -67,6 +67,14 @@ export const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
+/** The system font scale enlarges no text past this size, so that a long word fits a small phone. */
+const MAX_SCALED_FONT_SIZE = 33;
+
+/** Returns the default `maxFontSizeMultiplier` of `variant`: over 2 for body text, less for titles. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.max(1, MAX_SCALED_FONT_SIZE / TYPE_SCALE[variant].fontSize);
+}
+
 /** The `maxFontSizeMultiplier` of text inside a shape that cannot grow, such as a calendar cell. */
 export const FIXED_SHAPE_FONT_SCALE = 1.4;
 
@@ -77,5 +85,6 @@ export const DURATIONS_MS = {
   dialog: 260,
   rowExit: 260,
   rowEnter: 320,
+  completedRowDelay: 400,
   ring: 700,
 } as const;

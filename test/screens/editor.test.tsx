@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { setDuration, setStartTime, startNewTask } from '../editorScreen';
+import { setDuration, setStartTime, setWeekdays, startNewTask } from '../editorScreen';
 import { buildCompletions, buildRepeatingTask } from '../factories';
 import {
   advanceTime,
@@ -52,6 +52,27 @@ test('a to-do takes plus, its title and Return', async () => {
   await advanceTime();
 
   expect(getRow('Buy milk')).toBeOnTheScreen();
+});
+
+test('a new task that is not due today offers to show its list', async () => {
+  await renderApp();
+  await startNewTask('Swim');
+  await setWeekdays(['Saturday']);
+  await pressButton('Save');
+  expect(screen.getByText('Added to Repeating')).toBeOnTheScreen();
+
+  await pressButton('Show');
+
+  expect(getRow('Swim')).toBeOnTheScreen();
+});
+
+test('a new task that appears in the list needs no toast', async () => {
+  await renderApp();
+  await startNewTask('Swim');
+
+  await pressButton('Save');
+
+  expect(screen.queryByText(/^Added to/)).toBeNull();
 });
 
 test('Save stores every field', async () => {

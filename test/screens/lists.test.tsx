@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildCompletions,
@@ -104,6 +104,17 @@ describe('To-Do', () => {
     await runRowAction('Pay rent', 'Complete');
 
     expect(screen.getByRole('heading', { name: 'All caught up' })).toBeOnTheScreen();
+  });
+
+  test('a completed to-do shows its checkmark before it moves to Completed', async () => {
+    await renderTab('To-Do', { tasks: [buildTodo()] });
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Pay rent' }));
+    await advanceTime(200);
+    expect(screen.getByRole('checkbox', { name: 'Pay rent' })).toBeChecked();
+
+    await advanceTime();
+    expect(listSectionTitles()).toEqual(['Completed · 1']);
   });
 
   test('an archived to-do can be reopened', async () => {

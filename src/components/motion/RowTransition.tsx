@@ -12,6 +12,7 @@ interface RowTransitionProps {
   /** Read on mount only. */
   isEntering?: boolean;
   isExiting?: boolean;
+  exitDelayMs?: number;
   /** Also called if the row unmounts during the exit, so a pending removal is never lost. */
   onExited?: () => void;
   children: ReactNode;
@@ -20,6 +21,7 @@ interface RowTransitionProps {
 export function RowTransition({
   isEntering = false,
   isExiting = false,
+  exitDelayMs = 0,
   onExited,
   children,
 }: RowTransitionProps): ReactElement {
@@ -35,6 +37,7 @@ export function RowTransition({
     }
     Animated.timing(visibleFraction, {
       toValue: 0,
+      delay: exitDelayMs,
       duration: DURATIONS_MS.rowExit,
       easing: EASE_IN_OUT_CUBIC,
       // The native driver cannot animate height.

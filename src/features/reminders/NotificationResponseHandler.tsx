@@ -9,8 +9,6 @@ import { applyReminderAction } from './applyReminderAction';
 import { openNotificationSubject, openToday } from './openNotificationSubject';
 import { dismissNotification } from './reconcileNotifications';
 
-const CONFIRMATION_TIMEOUT_MS = 5000;
-
 /**
  * Acts on a tap, Done or Snooze, and confirms the last two with a toast. Mount it once, inside the
  * navigator: the response that launched the app then waits for both the data and the navigation.
@@ -37,11 +35,6 @@ export function NotificationResponseHandler(): ReactNode {
     return notifier.addResponseListener((response) => void handleResponse(response));
   }, [context, navigation]);
 
-  useEffect(() => {
-    if (confirmation === null) return;
-    const timer = setTimeout(() => setConfirmation(null), CONFIRMATION_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [confirmation]);
-
-  return confirmation === null ? null : <Toast key={confirmation} message={confirmation} />;
+  if (confirmation === null) return null;
+  return <Toast key={confirmation} message={confirmation} onExpire={() => setConfirmation(null)} />;
 }

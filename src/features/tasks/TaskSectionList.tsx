@@ -25,12 +25,13 @@ function toListItems<Item extends Task>({ tasks, ...header }: TaskSection<Item>)
   const count = header.count ?? tasks.length;
   if (count === 0) return [];
   const rows = tasks.map((task, index) => ({
-    key: `task:${task.id}`,
+    // A task that moves to another section gets a new row.
+    key: `${header.title}:${task.id}`,
     task,
     isFirst: index === 0,
     isLast: index === tasks.length - 1,
   }));
-  return [{ key: `header:${header.title}`, header: { ...header, count } }, ...rows];
+  return [{ key: header.title, header: { ...header, count } }, ...rows];
 }
 
 /** A tab's virtualized list of titled cards. An empty section is left out. */

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { TaskCheckbox } from '../../components/TaskCheckbox';
 import { isDatedBefore } from '../../domain/tasks/dayPlan';
@@ -17,10 +17,11 @@ export const TodoRow = memo(function TodoRow({
   const today = useToday();
   const use24h = useSetting('use24h');
   const isDone = task.completedAt !== null;
+  const [wasOpenOnMount] = useState(!isDone);
   const completionCommand = createCompletionCommand(context, task, today, isDone ? 'done' : 'open');
 
   return (
-    <TaskSlice task={task} {...position}>
+    <TaskSlice task={task} isLeaving={wasOpenOnMount && isDone} {...position}>
       {(deleteCommand) => (
         <TaskRow
           task={task}

@@ -15,10 +15,17 @@ interface CompletedTodos {
 }
 
 /** Old completed to-dos are in segments, which load only when the section is expanded. */
-export function useCompletedTodos(isExpanded: boolean): CompletedTodos {
+export function useCompletedTodos(
+  isExpanded: boolean,
+  leavingTodos: CompletedTodo[],
+): CompletedTodos {
   const count = useAppState(selectCompletedTodoCount);
   const isLoaded = useIsHistoryLoaded(isExpanded ? ALL_MONTHS : null);
   const history = useAppState((state) => (isExpanded ? state.data.history : null));
   const todos = useMemo(() => (history ? listCompletedTodos(history) : []), [history]);
-  return { count, todos, isLoading: !isLoaded };
+  return {
+    count: count - leavingTodos.length,
+    todos: todos.filter((todo) => !leavingTodos.includes(todo)),
+    isLoading: !isLoaded,
+  };
 }

@@ -31,6 +31,7 @@ export const tasks = {
     startFocus: 'Start focus',
     startFocusOn: 'Start focus on {{title}}',
   },
+  created: { message: 'Added to {{list}}', show: 'Show' },
   deletion: {
     title: 'Delete this task?',
     repeating: '“{{title}}” and its history and reminders will be deleted.',

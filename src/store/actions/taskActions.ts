@@ -13,7 +13,7 @@ import {
 import { addTask, findTask } from '../../domain/tasks/taskCollection';
 import { removeTaskAndHistory, undoTaskDeletion } from '../../domain/tasks/taskDeletion';
 import { createTaskFromDraft, type TaskDraft } from '../../domain/tasks/taskDraft';
-import { type AppContext, updateData } from '../appContext';
+import { type AppContext, refreshNow, updateData } from '../appContext';
 import { loadHistory } from './historyActions';
 
 /** Does nothing if the task no longer exists, as when an old notification names it. */
@@ -30,8 +30,8 @@ function updateDataOfTask(
 
 /** `draft` must be valid. */
 export function createTask(context: AppContext, draft: TaskDraft): void {
-  const id = context.services.createId();
-  updateData(context, (data, now) => addTask(data, createTaskFromDraft(draft, id, now)));
+  const task = createTaskFromDraft(draft, context.services.createId(), refreshNow(context));
+  context.store.setState(({ data }) => ({ data: addTask(data, task), createdTask: task }));
 }
 
 /** `draft` must be valid. If it changes the task's kind, the whole history must be loaded. */

@@ -11,7 +11,8 @@ export const MS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 
 const EPOCH_WEEKDAY = 4;
-const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const ISO_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const SHORTEST_MONTH_DAY_COUNT = 28;
 
 export function toEpochDay(date: IsoDate): EpochDay {
   return Date.parse(date) / MS_PER_DAY;
@@ -24,7 +25,8 @@ export function toIsoDate(epochDay: EpochDay): IsoDate {
 /** Rejects both a wrong format and a date that does not exist, such as 2027-02-30. */
 export function isIsoDate(text: string): boolean {
   if (!ISO_DATE_PATTERN.test(text)) return false;
-  return new Date(text).getUTCDate() === getDayOfMonth(text);
+  const day = getDayOfMonth(text);
+  return day <= SHORTEST_MONTH_DAY_COUNT || new Date(text).getUTCDate() === day;
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {

@@ -1,25 +1,16 @@
 // Prints how long each screen and action takes in the exported preview, by amount of data.
 import { type Locator, type Page, test } from '@playwright/test';
 
-import { generateDocument } from '../dev/sampleData/generatedDocument';
-import { buildRepeatingTask } from '../test/factories';
+import { generateDocument, generateManyTasks } from '../dev/sampleData/generatedDocument';
 import { getRow, loadDocument } from './previewPage';
 
 const TODAY = '2027-03-17';
 const RUN_COUNT = 5;
 
-function generateLongList() {
-  const document = generateDocument(TODAY, 0.1);
-  const extraTasks = Array.from({ length: 470 }, (_, index) =>
-    buildRepeatingTask({ title: `Extra ${index}` }),
-  );
-  return { ...document, tasks: [...document.tasks, ...extraTasks] };
-}
-
 const DATA_SETS = {
   '1 year': () => generateDocument(TODAY, 1),
   '10 years': () => generateDocument(TODAY, 10),
-  '500 tasks': generateLongList,
+  '500 tasks': () => generateManyTasks(TODAY, 500),
 };
 
 /** Resolves to `performance.now()` at the first frame in which `selector` matches a visible element. */

@@ -1,15 +1,7 @@
 // Runs the domain tests once per process time zone. The rules must not depend on that zone.
 import { spawnSync } from 'node:child_process';
 
-const TIME_ZONES = [
-  'UTC',
-  'America/Los_Angeles',
-  'Europe/Berlin',
-  'America/Santiago',
-  'Asia/Kolkata',
-  'Australia/Lord_Howe',
-  'Pacific/Auckland',
-];
+import { TIME_ZONES } from '../test/timeZones';
 
 const JEST_ARGUMENTS = ['src/domain', '--selectProjects', 'node', '--reporters', 'summary'];
 

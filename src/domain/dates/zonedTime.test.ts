@@ -1,17 +1,8 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DateTime } from 'luxon';
 
+import { TIME_ZONES } from '../../../test/timeZones';
 import { formatDatePattern, toEpochMs, toIsoInstant, toLocalDate, toZonedNow } from './zonedTime';
-
-const TIME_ZONES = [
-  'UTC',
-  'America/Los_Angeles',
-  'Europe/Berlin',
-  'America/Santiago',
-  'Asia/Kolkata',
-  'Australia/Lord_Howe',
-  'Pacific/Auckland',
-];
 
 test.each([
   ['America/New_York', '2027-03-14', '02:30', '2027-03-14T07:30:00.000Z'],
@@ -69,4 +60,11 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
     });
     fc.assert(property, { seed: 2, numRuns: 1000 });
   });
+});
+
+test.each([
+  ['UTC+05:30', '17:30'],
+  ['UTC-03:30', '08:30'],
+])('toZonedNow applies the fixed offset %s', (timeZone, expectedTime) => {
+  expect(toZonedNow(Date.parse('2027-03-17T12:00:00Z'), timeZone).time).toBe(expectedTime);
 });

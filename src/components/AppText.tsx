@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '../theme/appTheme';
 import type { ColorToken } from '../theme/colors';
-import { type TextVariant, TYPE_SCALE } from '../theme/tokens';
+import { getMaxFontScale, type TextVariant, TYPE_SCALE } from '../theme/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -26,6 +26,7 @@ export function AppText({
   const { colors } = useAppTheme();
   return (
     <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         styles.text,
@@ -40,7 +41,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { includeFontPadding: false },
+  // A right-to-left title aligns with the lines around it.
+  text: { minWidth: 0, includeFontPadding: false, textAlign: 'left' },
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

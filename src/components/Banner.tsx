@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../theme/appTheme';
-import { RADII, SIZES, SPACING } from '../theme/tokens';
+import { FIXED_SHAPE_FONT_SCALE, getMaxFontScale, RADII, SIZES, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -23,6 +23,8 @@ interface BannerProps {
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** Shows only `title` and `action`, for a banner that is pinned in a short window. */
+  isCompact?: boolean;
 }
 
 export function Banner({
@@ -32,10 +34,12 @@ export function Banner({
   icon = TriangleAlert,
   action,
   onDismiss,
+  isCompact = false,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { fill, border, content } = TONES[tone];
+  const maxFontScale = isCompact ? FIXED_SHAPE_FONT_SCALE : getMaxFontScale('control');
   useAnnouncement(tone === 'error' ? (title ?? message) : null);
 
   return (
@@ -45,12 +49,20 @@ export function Banner({
       </View>
       <View style={styles.body}>
         <View accessible role="alert" style={styles.text}>
-          {title !== undefined && <AppText variant="control">{title}</AppText>}
-          <AppText variant="detail">{message}</AppText>
+          {title !== undefined && (
+            <AppText variant="control" maxFontSizeMultiplier={maxFontScale}>
+              {title}
+            </AppText>
+          )}
+          {!isCompact && <AppText variant="detail">{message}</AppText>}
         </View>
         {action && (
           <TouchTarget onPress={action.onPress} style={styles.action}>
-            <AppText variant="control" color="onPrimaryContainer">
+            <AppText
+              variant="control"
+              color={tone === 'error' ? 'error' : 'onPrimaryContainer'}
+              maxFontSizeMultiplier={maxFontScale}
+            >
               {action.label}
             </AppText>
           </TouchTarget>
@@ -69,5 +81,10 @@ const styles = StyleSheet.create({
   body: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.md },
   text: { gap: SPACING.xxs, paddingVertical: PADDING },
   // The target overlaps the text's bottom padding.
-  action: { alignSelf: 'flex-start', minWidth: SIZES.touchTarget, marginTop: -SPACING.page },
+  action: {
+    alignSelf: 'flex-start',
+    minWidth: SIZES.touchTarget,
+    marginTop: -SPACING.page,
+    paddingVertical: PADDING,
+  },
 });

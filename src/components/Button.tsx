@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** Keeps a two-word label on one line on a 320-wide screen. */
+const LABEL_MAX_FONT_SCALE = 1.6;
+
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'link' | 'danger';
 
 interface VariantColors {
@@ -84,6 +87,7 @@ export function Button({
           variant={isCompact ? compactTextVariant : 'button'}
           color={tokens.label}
           isCentered
+          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
           style={styles.label}
         >
           {label}

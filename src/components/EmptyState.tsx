@@ -15,7 +15,9 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  tone?: 'primary' | 'warning' | 'error';
+  tone?: 'primary' | 'warning';
+  /** 1 if the screen has no other title. */
+  headingLevel?: 1 | 2;
   /** Actions under the message. */
   children?: ReactNode;
 }
@@ -25,15 +27,22 @@ export function EmptyState({
   title,
   message,
   tone = 'primary',
+  headingLevel = 2,
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useAppTheme();
+  const isWarning = tone === 'warning';
   return (
-    <Card style={styles.card}>
-      <View style={[styles.disc, { backgroundColor: colors[tone] }]}>
-        <Icon icon={icon} size="hero" color="onPrimary" />
+    <Card style={[styles.card, Boolean(children) && styles.cardWithActions]}>
+      <View
+        style={[
+          styles.disc,
+          { backgroundColor: isWarning ? colors.warningContainer : colors.primary },
+        ]}
+      >
+        <Icon icon={icon} size="hero" color={isWarning ? 'warning' : 'onPrimary'} />
       </View>
-      <AppText role="heading" aria-level={2} variant="headline" isCentered>
+      <AppText role="heading" aria-level={headingLevel} variant="headline" isCentered>
         {title}
       </AppText>
       <AppText color="onSurfaceVariant" isCentered style={styles.message}>
@@ -51,6 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.page,
     paddingVertical: SPACING.xxl,
   },
+  cardWithActions: { paddingBottom: SPACING.page },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppTheme } from '../theme/appTheme';
 import { FIXED_SHAPE_FONT_SCALE, RADII, SIZES, SPACING } from '../theme/tokens';
@@ -26,6 +26,8 @@ export function SegmentedControl<Value>({
   isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  // Large labels need widths that follow their length.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
   return (
     <Card role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -39,7 +41,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, { flexBasis }]}
           >
             <View
               // Keeps one native view whether or not the pill has a background.
@@ -71,7 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.full,
   },
-  segment: { flex: 1, paddingVertical: SPACING.xs },
+  segment: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
   pill: {
     flexGrow: 1,
     minHeight: SIZES.chip,

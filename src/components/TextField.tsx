@@ -2,16 +2,21 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAppTheme } from '../theme/appTheme';
-import { RADII, SIZES, SPACING, TYPE_SCALE } from '../theme/tokens';
+import { getMaxFontScale, RADII, SIZES, SPACING, TYPE_SCALE } from '../theme/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
-const NOTES_MAX_HEIGHT = 156;
+const TEXT_VARIANTS = {
+  outlined: 'body',
+  title: 'titleInput',
+  notes: 'body',
+  number: 'display',
+} as const;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name. The `outlined` variant also shows it above the input. */
   label: string;
-  variant?: 'outlined' | 'title' | 'notes' | 'number';
+  variant?: keyof typeof TEXT_VARIANTS;
   error?: string | null;
   ref?: Ref<TextInput>;
 }
@@ -39,8 +44,10 @@ export function TextField({
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        multiline={variant === 'notes'}
-        numberOfLines={variant === 'notes' && !inputProps.value ? 1 : undefined}
+        multiline={!isBoxed}
+        // A title wraps, but Return submits it.
+        blurOnSubmit={variant !== 'notes'}
+        maxFontSizeMultiplier={getMaxFontScale(TEXT_VARIANTS[variant])}
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colors.onSurfaceVariant}
         // On iOS `selectionColor` also colors the caret; on Android it is an opaque highlight.
@@ -59,7 +66,8 @@ export function TextField({
         style={[
           styles.input,
           isBoxed && [styles.box, { backgroundColor: colors.background }],
-          styles[variant],
+          TYPE_SCALE[TEXT_VARIANTS[variant]],
+          variant !== 'outlined' && styles[variant],
           { color: colors.onSurface, borderColor: error ? colors.error : validBorderColor },
         ]}
       />
@@ -79,8 +87,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   box: { paddingHorizontal: 14, borderRadius: RADII.field, borderWidth: SIZES.border },
-  outlined: TYPE_SCALE.body,
-  number: { ...TYPE_SCALE.display, paddingVertical: SPACING.sm, textAlign: 'center' },
-  title: { ...TYPE_SCALE.titleInput, paddingVertical: 10, borderBottomWidth: 1.5 },
-  notes: { ...TYPE_SCALE.body, maxHeight: NOTES_MAX_HEIGHT, textAlignVertical: 'top' },
+  number: { paddingVertical: SPACING.sm, textAlign: 'center' },
+  title: { paddingVertical: 10, borderBottomWidth: 1.5 },
+  notes: { textAlignVertical: 'top' },
 });

@@ -80,6 +80,11 @@ export function formatDuration(durationMin: number): string {
     : t('dates.hoursAndMinutes', { hours, minutes });
 }
 
+/** Makes the space in each 12-hour time of `text` non-breaking. */
+export function preventTimeWrap(text: string): string {
+  return text.replace(/(\d) (?=[AP]M\b)/g, '$1\u00a0');
+}
+
 /** Joins the non-empty `facts` with a spaced middle dot. */
 export function joinFacts(...facts: (string | null)[]): string {
   return facts.filter(Boolean).join(' · ');

@@ -1,9 +1,10 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import Download from 'lucide-react-native/icons/download';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Upload from 'lucide-react-native/icons/upload';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
 import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
@@ -50,11 +51,12 @@ export function StorageErrorScreen(): ReactElement {
       <EmptyState
         icon={DatabaseZap}
         tone="warning"
+        headingLevel={1}
         title={t(isNewerVersion ? 'loadFailed.newerTitle' : 'loadFailed.title')}
         message={t(isNewerVersion ? 'loadFailed.newerMessage' : 'loadFailed.message')}
       >
         <Button label={t('tryAgain')} onPress={() => void runAction(retryLoad)} />
-        <FieldError message={error} />
+        <FieldError message={error} style={styles.error} />
       </EmptyState>
       <RowGroup>
         {copy && (
@@ -66,7 +68,7 @@ export function StorageErrorScreen(): ReactElement {
           />
         )}
         <MenuRow
-          icon={Download}
+          icon={Upload}
           label={t('loadFailed.saveFile')}
           onPress={() => void runAction(() => saveRawDataFile(context))}
         />
@@ -99,3 +101,7 @@ export function StorageErrorScreen(): ReactElement {
     </MessageScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { justifyContent: 'center' },
+});

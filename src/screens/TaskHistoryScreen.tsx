@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
@@ -17,7 +17,7 @@ import { HistoryProgress } from '../features/storage/HistoryProgress';
 import type { RootScreenProps } from '../navigation/routes';
 import { useSetting, useTask, useToday } from '../store/hooks';
 import { useIsHistoryLoaded } from '../store/useIsHistoryLoaded';
-import { SPACING } from '../theme/tokens';
+import { SIZES, SPACING } from '../theme/tokens';
 
 export function TaskHistoryScreen({
   navigation,
@@ -43,7 +43,9 @@ export function TaskHistoryScreen({
           weekStart={weekStart}
           onMonthChange={setMonth}
           renderDay={(date, isInMonth) =>
-            isLoaded && isInMonth && <HistoryDay task={task} date={date} />
+            isInMonth && (
+              <View style={styles.day}>{isLoaded && <HistoryDay task={task} date={date} />}</View>
+            )
           }
         />
         <HistoryLegend color={task.color} />
@@ -57,5 +59,7 @@ export function TaskHistoryScreen({
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.sm },
+  calendar: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingHorizontal: SPACING.sm },
+  // Keeps the grid's height while a month loads.
+  day: { minHeight: SIZES.touchTarget },
 });

@@ -61,7 +61,7 @@ describe('backup', () => {
     await restartApp(device);
     await pressButton('Settings');
 
-    await pressButton('Back up to a file');
+    await pressButton(/^Back up to a file/);
 
     const [file] = device.fileExchange.savedFiles;
     expect(file.name).toBe('dayrung-backup-2027-03-17.json');
@@ -70,7 +70,7 @@ describe('backup', () => {
 
   test('shows the date of the last backup after a restart', async () => {
     const device = await openSettings();
-    await pressButton('Back up to a file');
+    await pressButton(/^Back up to a file/);
 
     await restartApp(device, '2027-03-20 09:00');
     await pressButton('Settings');
@@ -82,7 +82,7 @@ describe('backup', () => {
     const device = await openSettings();
     jest.spyOn(device.fileExchange, 'saveFile').mockRejectedValue(new Error('The disk is full.'));
 
-    await pressButton('Back up to a file');
+    await pressButton(/^Back up to a file/);
 
     expect(screen.getByText('The backup was not made')).toBeOnTheScreen();
     await pressButton('OK');
@@ -95,7 +95,7 @@ describe('backup', () => {
     await restartApp(device);
     await pressButton('Settings');
 
-    await pressButton('Back up to a file');
+    await pressButton(/^Back up to a file/);
 
     expect(JSON.parse(device.fileExchange.savedFiles[0].text).unreadableMonths).toEqual([
       '2026-11',
@@ -107,7 +107,7 @@ describe('backup', () => {
     const device = await openSettings();
 
     await act(async () =>
-      fireEvent.press(screen.getByRole('button', { name: 'Back up to a file' })),
+      fireEvent.press(screen.getByRole('button', { name: /^Back up to a file/ })),
     );
 
     expect(screen.getByRole('progressbar', { name: 'Preparing your backup' })).toBeOnTheScreen();
@@ -115,9 +115,28 @@ describe('backup', () => {
     await advanceTime();
   });
 
+  test('closes its dialog before the share sheet opens', async () => {
+    const device = await openSettings();
+    jest.spyOn(device.fileExchange, 'saveFile').mockReturnValue(new Promise(() => {}));
+
+    await pressButton(/^Back up to a file/);
+
+    expect(screen.queryByTestId('dialog')).toBeNull();
+  });
+
+  test('ignores a second press while the share sheet opens', async () => {
+    const device = await openSettings();
+    jest.spyOn(device.fileExchange, 'saveFile').mockReturnValue(new Promise(() => {}));
+    await pressButton(/^Back up to a file/);
+
+    await pressButton(/^Back up to a file/);
+
+    expect(device.fileExchange.saveFile).toHaveBeenCalledTimes(1);
+  });
+
   test('the shared copy is deleted at the next launch', async () => {
     const device = await openSettings();
-    await pressButton('Back up to a file');
+    await pressButton(/^Back up to a file/);
 
     await restartApp(device);
 
@@ -234,7 +253,7 @@ describe('replaced data', () => {
   test('is not offered before a restore', async () => {
     await openSettings();
 
-    expect(screen.queryByRole('button', { name: 'Bring back replaced data' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Bring back replaced data/ })).toBeNull();
   });
 
   test('shows the time of the restore', async () => {
@@ -249,7 +268,7 @@ describe('replaced data', () => {
     await restartApp(device);
     await pressButton('Settings');
 
-    await pressButton('Bring back replaced data');
+    await pressButton(/^Bring back replaced data/);
     await pressButton('Bring back');
     await pressButton('OK');
 

@@ -59,7 +59,7 @@ async function captureAppState(device: FakeDevice) {
 
 async function backUpAndDeleteAll() {
   await pressButton('Settings');
-  await pressButton('Back up to a file');
+  await pressButton(/^Back up to a file/);
   await pressButton('Delete all data');
   typeText('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete everything');

@@ -34,7 +34,7 @@ const SWIM: HabitFixture = {
 async function pickExport(device: FakeDevice, content: string | Uint8Array) {
   device.fileExchange.setPickedFile(content);
   await pressButton('Settings');
-  await pressButton('Import from Loop');
+  await pressButton(/^Import from Loop/);
   await pressButton('Choose file');
 }
 

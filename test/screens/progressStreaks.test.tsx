@@ -60,7 +60,8 @@ test('a paused task is listed with its streak', async () => {
   await openTab('Progress');
 
   const row = screen.getByRole('button', { name: 'Morning run, current streak 2, best 2' });
-  expect(row).toHaveTextContent(/Paused/);
+  expect(row).toHaveProp('accessibilityHint', 'Paused');
+  expect(screen.getByText('Best 2 · Paused', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('the charts draw while the streaks wait for the whole history', async () => {

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Dialog } from './Dialog';
@@ -32,34 +30,32 @@ export function ConfirmDialog({
   extraAction,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const actions = (
+    <>
+      <Button
+        variant={isDanger ? 'danger' : 'primary'}
+        label={confirmLabel}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      {extraAction && (
+        <Button
+          variant={extraAction.isDanger ? 'danger' : 'secondary'}
+          label={extraAction.label}
+          isDisabled={isBusy}
+          onPress={extraAction.onPress}
+        />
+      )}
+      <Button
+        variant={extraAction ? 'text' : 'secondary'}
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={onCancel}
+      />
+    </>
+  );
   return (
-    <Dialog title={title} onClose={onCancel}>
+    <Dialog title={title} onClose={onCancel} footer={actions}>
       <AppText color="onSurfaceVariant">{message}</AppText>
-      <View style={styles.actions}>
-        <Button
-          variant={isDanger ? 'danger' : 'primary'}
-          label={confirmLabel}
-          isBusy={isBusy}
-          onPress={onConfirm}
-        />
-        {extraAction && (
-          <Button
-            variant={extraAction.isDanger ? 'danger' : 'secondary'}
-            label={extraAction.label}
-            isDisabled={isBusy}
-            onPress={extraAction.onPress}
-          />
-        )}
-        <Button
-          variant={extraAction ? 'text' : 'secondary'}
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={onCancel}
-        />
-      </View>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: SPACING.sm, marginTop: SPACING.sm },
-});

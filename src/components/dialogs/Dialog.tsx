@@ -1,15 +1,26 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/appTheme';
-import { FIXED_SHAPE_FONT_SCALE, RADII, SIZES, SPACING } from '../../theme/tokens';
+import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { FormScrollView } from '../layout/FormScrollView';
 import { useEntranceStyle } from '../motion/useEntranceStyle';
+
+/** The title is pinned, so it grows only to the size of body text at 200%. */
+const TITLE_MAX_FONT_SCALE = 1.65;
 
 interface DialogProps {
   title: string;
@@ -34,6 +45,9 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
     paddingTop: insets.top + SPACING.md,
     paddingBottom: insets.bottom + SPACING.md,
   };
+
+  // An input that keeps its focus behind the dialog reopens the keyboard when the dialog closes.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal
@@ -75,7 +89,8 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
                 role="heading"
                 aria-level={2}
                 variant="title"
-                maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+                numberOfLines={3}
+                maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
                 style={styles.title}
               >
                 {title}

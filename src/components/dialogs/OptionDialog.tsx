@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../../theme/appTheme';
@@ -11,7 +11,7 @@ import { Dialog } from './Dialog';
 
 interface OptionDialogProps<Value> {
   title: string;
-  options: readonly { value: Value; label: string; hint?: string }[];
+  options: readonly { value: Value; label: string; hint?: string; leading?: ReactNode }[];
   value: Value;
   /** Followed by `onClose`. */
   onSelect: (value: Value) => void;
@@ -42,6 +42,7 @@ export function OptionDialog<Value>({
               }}
               style={[styles.option, isSelected && { backgroundColor: colors.primaryContainer }]}
             >
+              {option.leading}
               <View style={styles.text}>
                 <AppText variant="rowTitle" color={isSelected ? 'onPrimaryContainer' : 'onSurface'}>
                   {option.label}

@@ -1,20 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/appTheme';
 import { SIZES, SPACING } from '../../theme/tokens';
+import { useBottomPadding } from './useBottomPadding';
 
 export function Footer({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
   return (
-    <View
-      style={[
-        styles.footer,
-        { borderColor: colors.outlineVariant, paddingBottom: insets.bottom + SPACING.md },
-      ]}
-    >
+    <View style={[styles.footer, { borderColor: colors.outlineVariant, paddingBottom }]}>
       {children}
     </View>
   );

@@ -6,17 +6,20 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useRef,
+  useState,
 } from 'react';
 import {
   Keyboard,
   ScrollView,
   type StyleProp,
+  StyleSheet,
   TextInput,
   View,
   type ViewStyle,
 } from 'react-native';
 
-import { SPACING } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/appTheme';
+import { SIZES, SPACING } from '../../theme/tokens';
 
 export type ScrollHandle = Pick<ScrollView, 'scrollTo' | 'scrollToEnd'>;
 
@@ -28,6 +31,8 @@ interface FormScrollViewProps {
 
 /** Keeps the focused input in view when the keyboard shrinks the viewport. */
 export function FormScrollView({ contentStyle, ref, children }: FormScrollViewProps): ReactElement {
+  const { colors } = useAppTheme();
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
@@ -61,9 +66,11 @@ export function FormScrollView({ contentStyle, ref, children }: FormScrollViewPr
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
-      scrollEventThrottle={100}
+      scrollEventThrottle={16}
+      style={[styles.scrollView, isScrolled && { borderTopColor: colors.outlineVariant }]}
       onScroll={({ nativeEvent }) => {
         scrollOffset.current = nativeEvent.contentOffset.y;
+        setIsScrolled(scrollOffset.current > 0);
       }}
       onLayout={({ nativeEvent }) => {
         viewportHeight.current = nativeEvent.layout.height;
@@ -76,3 +83,8 @@ export function FormScrollView({ contentStyle, ref, children }: FormScrollViewPr
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // The border separates a pinned header from the content that scrolls under it.
+  scrollView: { borderTopWidth: SIZES.border, borderTopColor: 'transparent' },
+});

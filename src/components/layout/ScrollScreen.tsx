@@ -7,6 +7,7 @@ import { SPACING } from '../../theme/tokens';
 import { Footer } from './Footer';
 import { FormScrollView, type ScrollHandle } from './FormScrollView';
 import { Screen } from './Screen';
+import { useBottomPadding } from './useBottomPadding';
 
 interface ScrollScreenProps {
   header?: ReactNode;
@@ -30,13 +31,14 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const footerPadding = useBottomPadding();
   const paddingBottom = footer ? SPACING.md : insets.bottom + SPACING.xl;
   return (
     <KeyboardAvoidingView
       // Android needs the padding too: an edge-to-edge window does not resize.
       behavior="padding"
       // The keyboard covers the bottom inset that the footer already includes.
-      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      keyboardVerticalOffset={footer ? SPACING.md - footerPadding : 0}
       style={[styles.root, { backgroundColor: colors.background }]}
     >
       <Screen>

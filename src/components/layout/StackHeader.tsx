@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../theme/tokens';
+import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
@@ -35,7 +35,12 @@ export function StackHeader({
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
@@ -51,8 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.page,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   title: { flex: 1 },
 });

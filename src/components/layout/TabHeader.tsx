@@ -16,10 +16,14 @@ export function TabHeader({ title, caption, actions }: TabHeaderProps): ReactEle
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText variant="detail" color="onSurfaceVariant">
+        <AppText
+          variant="detail"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+        >
           {caption}
         </AppText>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+        <AppText role="heading" variant="display">
           {title}
         </AppText>
       </View>
@@ -29,6 +33,6 @@ export function TabHeader({ title, caption, actions }: TabHeaderProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
   text: { flex: 1 },
 });

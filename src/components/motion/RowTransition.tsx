@@ -7,6 +7,8 @@ import { useReducedMotion } from './useReducedMotion';
 import { interpolateProgress, useTransitionValue } from './useTransitionValue';
 
 const RISE_DISTANCE = 10;
+/** A new row mounts while the closing editor still covers it. */
+const ENTER_DELAY_MS = 200;
 
 interface RowTransitionProps {
   /** Read on mount only. */
@@ -26,7 +28,12 @@ export function RowTransition({
   children,
 }: RowTransitionProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const enterProgress = useTransitionValue(1, DURATIONS_MS.rowEnter, isEntering ? 0 : 1);
+  const enterProgress = useTransitionValue(
+    1,
+    DURATIONS_MS.rowEnter,
+    isEntering ? 0 : 1,
+    ENTER_DELAY_MS,
+  );
   const [visibleFraction] = useState(() => new Animated.Value(1));
   const [contentHeight] = useState(() => new Animated.Value(0));
 

@@ -12,6 +12,7 @@ export function useTransitionValue(
   targetValue: number,
   durationMs: number,
   initialValue = targetValue,
+  delayMs = 0,
 ): Animated.Value {
   const useNativeDriver = useContext(NativeDriverContext);
   const [value] = useState(() => new Animated.Value(initialValue));
@@ -22,11 +23,12 @@ export function useTransitionValue(
     previousTarget.current = targetValue;
     Animated.timing(value, {
       toValue: targetValue,
+      delay: delayMs,
       duration: durationMs,
       easing: EASE_OUT_QUINT,
       useNativeDriver,
     }).start();
-  }, [value, targetValue, durationMs, useNativeDriver]);
+  }, [value, targetValue, durationMs, delayMs, useNativeDriver]);
 
   return value;
 }

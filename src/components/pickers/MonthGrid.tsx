@@ -17,11 +17,11 @@ import {
   toIsoMonth,
 } from '../../domain/dates/calendar';
 import { formatDate, formatWeekday } from '../../i18n/format';
-import { FIXED_SHAPE_FONT_SCALE, SIZES, SPACING } from '../../theme/tokens';
+import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
-/** Every month has six rows, so paging never moves the arrows. */
+/** Every month has six rows, so paging never moves the arrows of a centered dialog. */
 const WEEK_COUNT = 6;
 
 interface MonthGridProps {
@@ -61,7 +61,13 @@ export function MonthGrid({
           isDisabled={minMonth !== undefined && month <= minMonth}
           onPress={() => onMonthChange(addMonths(month, -1))}
         />
-        <AppText aria-live="polite" variant="cardTitle" isCentered style={styles.column}>
+        <AppText
+          aria-live="polite"
+          variant="cardTitle"
+          isCentered
+          maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+          style={styles.column}
+        >
           {formatDate(getMonthStartDate(month), 'monthYear')}
         </AppText>
         <IconButton
@@ -103,6 +109,6 @@ export function MonthGrid({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { flexDirection: 'row', paddingVertical: SPACING.xs },
-  week: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  week: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';
@@ -98,7 +98,6 @@ export function NumberDialog({
               inputMode="numeric"
               returnKeyType="done"
               selectTextOnFocus
-              maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
             />
           </View>
           <IconButton

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../AppText';
@@ -24,8 +23,10 @@ interface MenuRowProps {
   hint?: string;
   error?: string | null;
   tone?: Tone;
-  /** Makes the row a button with a chevron. */
+  /** Makes the row a button. */
   onPress?: () => void;
+  /** False for a command that acts at once instead of opening something. */
+  hasChevron?: boolean;
   isDisabled?: boolean;
 }
 
@@ -38,11 +39,11 @@ export function MenuRow({
   error,
   tone,
   onPress,
+  hasChevron = true,
   isDisabled,
 }: MenuRowProps): ReactElement {
-  const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const accessibleName = value ? t('common.labelWithValue', { label, value }) : label;
+  const accessibleName = [label, value, hint].filter(Boolean).join(', ');
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
@@ -71,15 +72,16 @@ export function MenuRow({
       {onPress ? (
         <Touchable
           aria-label={accessibleName}
-          accessibilityHint={hint}
           isDisabled={isDisabled}
           onPress={onPress}
           style={rowStyles.row}
         >
           {content}
-          <View style={styles.chevron}>
-            <Icon icon={ChevronRight} size="sm" color="onSurfaceVariant" />
-          </View>
+          {hasChevron && (
+            <View style={styles.chevron}>
+              <Icon icon={ChevronRight} size="sm" color="onSurfaceVariant" />
+            </View>
+          )}
         </Touchable>
       ) : (
         <View accessible style={rowStyles.row}>

@@ -6,6 +6,7 @@ import { OPACITY, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
 import { IconTile } from '../IconTile';
+import type { Tone } from '../tones';
 import { Touchable } from '../Touchable';
 import { rowStyles } from './rowStyles';
 import { SwitchIndicator } from './SwitchIndicator';
@@ -16,6 +17,7 @@ interface SwitchRowProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   hint?: string;
+  tone?: Tone;
   /** A separate control between the label and the switch. */
   accessory?: ReactNode;
   error?: string | null;
@@ -29,6 +31,7 @@ export function SwitchRow({
   isOn,
   onChange,
   hint,
+  tone,
   accessory,
   error,
   isDisabled = false,
@@ -57,7 +60,7 @@ export function SwitchRow({
         />
         <View style={[rowStyles.row, styles.container, isDisabled && styles.disabled]}>
           <View style={styles.decoration}>
-            <IconTile icon={icon} />
+            <IconTile icon={icon} tone={tone} />
           </View>
           <View style={[rowStyles.wrappingLine, styles.container, styles.body]}>
             <View aria-hidden style={[styles.decoration, styles.text]}>

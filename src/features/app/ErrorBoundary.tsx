@@ -35,6 +35,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
         <EmptyState
           icon={TriangleAlert}
           tone="warning"
+          headingLevel={1}
           title={t('storage.crash.title')}
           message={t('storage.crash.message')}
         >

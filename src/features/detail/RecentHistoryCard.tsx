@@ -29,6 +29,7 @@ export function RecentHistoryCard({ task }: { task: RepeatingTask }): ReactEleme
         <Button
           variant="link"
           isCompact
+          style={styles.link}
           label={t('detail.allHistory')}
           onPress={() => navigation.navigate('TaskHistory', { taskId: task.id })}
         />
@@ -72,6 +73,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingLeft: SPACING.xs,
   },
+  // The label aligns with the card's content on either side.
+  link: { marginHorizontal: -SPACING.sm },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
   hint: { marginTop: SPACING.xs, paddingLeft: SPACING.xs },

@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import Timer from 'lucide-react-native/icons/timer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
@@ -10,14 +9,19 @@ import { listNextDates } from '../../domain/tasks/schedule';
 import type { Task } from '../../domain/tasks/task';
 import { getTaskStatus } from '../../domain/tasks/taskStatus';
 import { formatRelativeDate } from '../../i18n/format';
-import { useRootNavigation } from '../../navigation/routes';
 import { setCompletion } from '../../store/actions/taskActions';
 import { useAppContext, useAppState, useToday } from '../../store/hooks';
+import { FIXED_SHAPE_FONT_SCALE } from '../../theme/tokens';
 
-export function TaskFooter({ task }: { task: Task }): ReactElement {
+interface TaskFooterProps {
+  task: Task;
+  /** Further buttons, under the completion button. */
+  children?: ReactNode;
+}
+
+export function TaskFooter({ task, children }: TaskFooterProps): ReactElement {
   const { t } = useTranslation();
   const context = useAppContext();
-  const navigation = useRootNavigation();
   const today = useToday();
   const status = useAppState(({ data }) => getTaskStatus(data.history, task, today));
   const isDone = status === 'done';
@@ -26,7 +30,12 @@ export function TaskFooter({ task }: { task: Task }): ReactElement {
   return (
     <>
       {status === 'notDue' && (
-        <AppText variant="detail" color="onSurfaceVariant" isCentered>
+        <AppText
+          variant="detail"
+          color="onSurfaceVariant"
+          isCentered
+          maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+        >
           {nextDate === undefined
             ? t('detail.notDuePaused')
             : t('detail.notDueUntil', { date: formatRelativeDate(nextDate, today) })}
@@ -39,12 +48,7 @@ export function TaskFooter({ task }: { task: Task }): ReactElement {
         isDisabled={status === 'notDue'}
         onPress={() => setCompletion(context, task.id, today, !isDone)}
       />
-      <Button
-        variant="secondary"
-        icon={Timer}
-        label={t('tasks.actions.startFocus')}
-        onPress={() => navigation.navigate('Focus', { taskId: task.id })}
-      />
+      {children}
     </>
   );
 }

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { isDatedBefore } from '../../domain/tasks/dayPlan';
 import type { Task } from '../../domain/tasks/task';
-import { formatRelativeDate, joinFacts } from '../../i18n/format';
+import { formatRelativeDate, joinFacts, preventTimeWrap } from '../../i18n/format';
 import { useSetting, useToday } from '../../store/hooks';
-import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { ColorBar } from '../tasks/ColorBar';
 import { formatRecurrence, formatTaskTime } from '../tasks/taskText';
 
@@ -33,16 +33,17 @@ export function TaskHeading({ task }: { task: Task }): ReactElement {
         <AppText
           role="heading"
           variant={task.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'headline' : 'display'}
-          maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
         >
           {task.title}
         </AppText>
         <AppText variant="detail" color={isOverdue ? 'overdue' : 'onSurfaceVariant'}>
-          {joinFacts(
-            task.paused ? t('tasks.status.paused') : null,
-            isOverdue ? t('tasks.status.overdue') : null,
-            formatDates(),
-            formatTaskTime(task, use24h),
+          {preventTimeWrap(
+            joinFacts(
+              task.paused ? t('tasks.status.paused') : null,
+              isOverdue ? t('tasks.status.overdue') : null,
+              formatDates(),
+              formatTaskTime(task, use24h),
+            ),
           )}
         </AppText>
       </View>

@@ -49,6 +49,7 @@ export function TaskMenu({ task }: { task: Task }): ReactElement {
             icon={icon}
             label={label}
             tone={tone === 'error' ? tone : undefined}
+            hasChevron={false}
             onPress={onTrigger}
           />
         ))}

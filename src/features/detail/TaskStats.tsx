@@ -35,7 +35,12 @@ export function TaskStats({ task }: { task: Task }): ReactElement {
       <StatRow>
         {task.kind === 'repeating' ? (
           <>
-            <StatTile label={t('streak')} icon={Flame} value={formatCount(streak?.currentStreak)} />
+            <StatTile
+              label={t('streak')}
+              icon={Flame}
+              iconColor={streak?.currentStreak ? 'warning' : 'onSurfaceVariant'}
+              value={formatCount(streak?.currentStreak)}
+            />
             <StatTile label={t('bestStreak')} value={formatCount(streak?.bestStreak)} />
           </>
         ) : (

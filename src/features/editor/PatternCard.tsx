@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FieldError } from '../../components/FieldError';
+import { useTextScaledWindow } from '../../components/layout/useTextScaledWindow';
 import { WeekdayPicker } from '../../components/pickers/WeekdayPicker';
 import {
   type Recurrence,
@@ -20,6 +21,9 @@ import { describeSchedule } from './describeSchedule';
 import { PatternNumberChip } from './PatternNumberChip';
 import type { TaskForm } from './useTaskForm';
 
+/** In a narrower window the four patterns form two rows of two. */
+const SINGLE_ROW_MIN_WIDTH = 384;
+
 interface PatternCardProps {
   form: TaskForm;
   /** The task as Save would store it. */
@@ -31,6 +35,7 @@ export function PatternCard({ form, previewTask, savedTask }: PatternCardProps):
   const { t } = useTranslation();
   const today = useToday();
   const weekStart = useSetting('weekStart');
+  const isSingleRow = useTextScaledWindow().width >= SINGLE_ROW_MIN_WIDTH;
   const { recurrence } = form.draft;
   const { mode } = recurrence;
   const error = form.getError('weekdays');
@@ -43,13 +48,14 @@ export function PatternCard({ form, previewTask, savedTask }: PatternCardProps):
     <Card style={styles.card}>
       <ChipGroup label={t('editor.pattern.label')}>
         {RECURRENCE_MODES.map((option) => (
-          <Chip
-            key={option}
-            isStretched
-            label={t(`editor.pattern.${option}`)}
-            isSelected={option === mode}
-            onPress={() => updateRecurrence({ mode: option })}
-          />
+          <View key={option} style={[styles.pattern, !isSingleRow && styles.halfWidth]}>
+            <Chip
+              isStretched
+              label={t(`editor.pattern.${option}`)}
+              isSelected={option === mode}
+              onPress={() => updateRecurrence({ mode: option })}
+            />
+          </View>
         ))}
       </ChipGroup>
       {mode === 'weekdays' && (
@@ -76,5 +82,7 @@ export function PatternCard({ form, previewTask, savedTask }: PatternCardProps):
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  pattern: { flexGrow: 1 },
+  halfWidth: { minWidth: '45%' },
   caption: { marginTop: SPACING.xs },
 });

@@ -30,6 +30,7 @@ export function ReminderRow({ form }: { form: TaskForm }): ReactElement {
     <>
       <SwitchRow
         icon={isBlocked ? BellOff : Bell}
+        tone={isBlocked ? 'warning' : 'primary'}
         label={t('editor.reminder')}
         hint={isBlocked ? t('editor.notificationsOff') : undefined}
         isOn={reminderEnabled}

@@ -3,7 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '../../components/rows/RowGroup';
 import { SwitchRow } from '../../components/rows/SwitchRow';
@@ -12,6 +12,7 @@ import { TextField } from '../../components/TextField';
 import type { Task, TaskKind } from '../../domain/tasks/task';
 import { applyDraft, createTaskFromDraft } from '../../domain/tasks/taskDraft';
 import { useAppState, useSetting } from '../../store/hooks';
+import { SPACING } from '../../theme/tokens';
 import { ColorPicker } from './ColorPicker';
 import { DateRow } from './DateRow';
 import { DurationRow } from './DurationRow';
@@ -22,6 +23,8 @@ import { StartTimeRow } from './StartTimeRow';
 import type { TaskForm } from './useTaskForm';
 
 const UNSAVED_TASK_ID = '';
+/** Pasted text can contain line breaks, and a title is one line. */
+const LINE_BREAK_PATTERN = /[\r\n]+/g;
 
 interface TaskFieldsProps {
   form: TaskForm;
@@ -42,7 +45,7 @@ export function TaskFields({ form, savedTask, onSubmit }: TaskFieldsProps): Reac
 
   return (
     <>
-      <View>
+      <View style={styles.textFields}>
         <TextField
           variant="title"
           label={t('title')}
@@ -51,7 +54,7 @@ export function TaskFields({ form, savedTask, onSubmit }: TaskFieldsProps): Reac
           error={form.getError('title')}
           autoFocus={startsWithoutTitle}
           returnKeyType="done"
-          onChangeText={(title) => updateDraft({ title })}
+          onChangeText={(title) => updateDraft({ title: title.replace(LINE_BREAK_PATTERN, ' ') })}
           // A routine usually needs more than a title, so there Return only closes the keyboard.
           onSubmitEditing={draft.kind === 'oneTime' ? onSubmit : undefined}
         />
@@ -96,3 +99,8 @@ export function TaskFields({ form, savedTask, onSubmit }: TaskFieldsProps): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The notes field has its own bottom padding.
+  textFields: { marginBottom: -SPACING.sm },
+});

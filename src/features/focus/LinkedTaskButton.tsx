@@ -6,11 +6,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { OptionDialog } from '../../components/dialogs/OptionDialog';
 import { Icon } from '../../components/Icon';
+import { useTextScaledWindow } from '../../components/layout/useTextScaledWindow';
 import { TouchTarget } from '../../components/TouchTarget';
 import { listFocusTasks } from '../../domain/focus/focusTasks';
 import type { Task } from '../../domain/tasks/task';
 import { useAppState, useTask } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
+import { ColorBar } from '../tasks/ColorBar';
 
 interface TaskPickerDialogProps {
   linkedTask: Task | undefined;
@@ -28,6 +30,7 @@ function TaskPickerDialog({ linkedTask, onSelect, onClose }: TaskPickerDialogPro
   const taskOptions = [...tasks].map((task, index) => ({
     value: task.id,
     label: task.title,
+    leading: <ColorBar color={task.color} />,
     hint: index < todayTasks.length ? t('focus.task.today') : undefined,
   }));
 
@@ -49,6 +52,7 @@ interface LinkedTaskButtonProps {
 
 export function LinkedTaskButton({ taskId, onSelect }: LinkedTaskButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useTextScaledWindow();
   const task = useTask(taskId);
   const [isPickerOpen, setPickerOpen] = useState(false);
 
@@ -63,7 +67,7 @@ export function LinkedTaskButton({ taskId, onSelect }: LinkedTaskButtonProps): R
           variant="headline"
           color={task ? 'onSurface' : 'onSurfaceVariant'}
           isCentered
-          numberOfLines={3}
+          numberOfLines={isShort ? 1 : 3}
           style={styles.title}
         >
           {task?.title ?? t('focus.task.choose')}
@@ -82,6 +86,11 @@ export function LinkedTaskButton({ taskId, onSelect }: LinkedTaskButtonProps): R
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   title: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import type { TimerState } from '../../domain/focus/timerState';
 import { pauseFocusTimer, runFocusTimer, skipFocusPhase } from '../../store/actions/focusActions';
 import { useAppContext } from '../../store/hooks';
 import { SIZES, SPACING } from '../../theme/tokens';
+import { useIsPermissionMissing } from '../reminders/useIsPermissionMissing';
 
 /** In a shorter window Skip and Stop share a row. */
 const MIN_STACKED_WINDOW_HEIGHT = 700;
@@ -25,6 +26,8 @@ export function TimerControls({ timer, hasStarted, onStop }: TimerControlsProps)
   const { t } = useTranslation();
   const context = useAppContext();
   const isShortWindow = useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
+  // The note about blocked notifications needs the height of one button.
+  const isRow = useIsPermissionMissing() || isShortWindow;
   const isRunning = timer.status === 'running';
 
   return (
@@ -36,7 +39,7 @@ export function TimerControls({ timer, hasStarted, onStop }: TimerControlsProps)
           isRunning ? pauseFocusTimer(context) : runFocusTimer(context, timer.taskId)
         }
       />
-      <View style={isShortWindow ? styles.row : styles.column}>
+      <View style={isRow ? styles.row : styles.column}>
         {hasStarted && (
           <>
             <Button
@@ -47,7 +50,7 @@ export function TimerControls({ timer, hasStarted, onStop }: TimerControlsProps)
               style={styles.button}
             />
             <Button
-              variant={isShortWindow ? 'secondary' : 'text'}
+              variant={isRow ? 'secondary' : 'text'}
               label={t('focus.controls.stop')}
               onPress={onStop}
               style={styles.button}

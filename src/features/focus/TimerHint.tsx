@@ -9,7 +9,7 @@ import { toZonedNow } from '../../domain/dates/zonedTime';
 import { sumDayFocusMinutes } from '../../domain/focus/focusMinutes';
 import type { TimerState } from '../../domain/focus/timerState';
 import { getEndMs, getNextPhase } from '../../domain/focus/timerTransitions';
-import { formatDuration, formatTime } from '../../i18n/format';
+import { formatDuration, formatTime, preventTimeWrap } from '../../i18n/format';
 import type { AppState } from '../../store/appState';
 import { useAppState } from '../../store/hooks';
 
@@ -47,7 +47,7 @@ export function TimerHint({ timer }: { timer: TimerState }): ReactElement {
         </AppText>
       )}
       <AppText color="onSurfaceVariant" isCentered>
-        {hint}
+        {preventTimeWrap(hint)}
       </AppText>
     </View>
   );

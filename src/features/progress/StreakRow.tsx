@@ -11,11 +11,10 @@ import { calculateStreak } from '../../domain/tasks/streak';
 import type { RepeatingTask } from '../../domain/tasks/task';
 import { joinFacts } from '../../i18n/format';
 import { useRootNavigation } from '../../navigation/routes';
-import { useAppTheme } from '../../theme/appTheme';
-import { RADII, SIZES, SPACING } from '../../theme/tokens';
+import { SIZES, SPACING } from '../../theme/tokens';
+import { COLOR_BAR_WIDTH, ColorBar } from '../tasks/ColorBar';
 import { useVisibleState } from './useVisibleState';
 
-const COLOR_BAR_WIDTH = 4;
 const TEXT_INSET = SPACING.lg + COLOR_BAR_WIDTH + SPACING.md;
 
 interface StreakRowProps {
@@ -27,7 +26,6 @@ interface StreakRowProps {
 /** The whole history must be loaded. */
 export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const navigation = useRootNavigation();
   const history = useVisibleState((state) => state.data.history);
   const today = useVisibleState((state) => state.now.date);
@@ -41,11 +39,13 @@ export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactEleme
         aria-label={t('progress.streaks.label', { title: task.title, ...streak })}
         accessibilityHint={pausedText ?? undefined}
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
-        style={styles.row}
-      >
-        <View style={[styles.colorBar, { backgroundColor: colors.task[task.color] }]} />
+        style={StyleSheet.absoluteFill}
+      />
+      {/* The target's name states the figures in words, which the flame icon cannot. */}
+      <View aria-hidden style={styles.row}>
+        <ColorBar color={task.color} />
         <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={2}>
+          <AppText variant="rowTitle" numberOfLines={3}>
             {task.title}
           </AppText>
           <AppText variant="detail" color="onSurfaceVariant">
@@ -58,7 +58,7 @@ export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactEleme
             {t('progress.number', { value: streak.currentStreak })}
           </AppText>
         </View>
-      </Touchable>
+      </View>
     </CardSlice>
   );
 }
@@ -70,13 +70,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  colorBar: {
-    width: COLOR_BAR_WIDTH,
-    alignSelf: 'stretch',
-    marginVertical: SPACING.xs,
-    borderRadius: RADII.full,
+    paddingVertical: 10,
+    pointerEvents: 'none',
   },
   text: { flex: 1 },
   streak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

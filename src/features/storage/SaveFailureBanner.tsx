@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
+import { useTextScaledWindow } from '../../components/layout/useTextScaledWindow';
 import { saveChanges } from '../../store/actions/saveActions';
 import { useAppContext, useAppState } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
@@ -14,12 +15,14 @@ export function SaveFailureBanner(): ReactElement | null {
   const hasSaveFailed = useAppState((state) => state.hasSaveFailed);
   // Every mounted screen renders the banner, and only one of them should announce it.
   const isFocused = useIsFocused();
+  const { isShort } = useTextScaledWindow();
   if (!hasSaveFailed || !isFocused) return null;
 
   return (
     <View style={styles.container}>
       <Banner
         tone="error"
+        isCompact={isShort}
         title={t('storage.saveFailed.title')}
         message={t('storage.saveFailed.message')}
         action={{ label: t('storage.tryAgain'), onPress: () => void saveChanges(context) }}
@@ -29,5 +32,5 @@ export function SaveFailureBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.page, paddingVertical: SPACING.sm },
+  container: { paddingHorizontal: SPACING.page, paddingVertical: SPACING.xs },
 });

@@ -1,12 +1,9 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { useTextScaledWindow } from '../../components/layout/useTextScaledWindow';
 import { SwipeRow } from '../../components/rows/SwipeRow';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
@@ -17,8 +14,7 @@ import type { ColorToken } from '../../theme/colors';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { useIsPermissionMissing } from '../reminders/useIsPermissionMissing';
 import type { TaskCommand } from './taskCommands';
-
-const REMINDER_ICONS = { plain: Bell, alarm: AlarmClock, blocked: BellOff };
+import { TaskDetails } from './TaskDetails';
 
 /** The space that a 48-wide control takes at either end of the row. */
 const CONTROL_INSET = SPACING.lg + SIZES.checkbox + SPACING.md;
@@ -59,14 +55,15 @@ export function TaskRow({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useRootNavigation();
+  const { isNarrow } = useTextScaledWindow();
   const isPermissionMissing = useIsPermissionMissing();
   const allowedReminder = task.alarm ? 'alarm' : 'plain';
   const reminder = task.reminderEnabled && (isPermissionMissing ? 'blocked' : allowedReminder);
   const nameParts = [
     task.title,
     detail,
-    reminder && t(`tasks.reminder.${reminder}`),
     tag,
+    reminder && t(`tasks.reminder.${reminder}`),
     spokenDetail,
   ];
 
@@ -115,25 +112,14 @@ export function TaskRow({
             >
               {task.title}
             </AppText>
-            <View style={styles.details}>
-              {detail !== '' && (
-                <AppText variant="detail" color={detailColor} style={styles.detail}>
-                  {detail}
-                </AppText>
-              )}
-              {reminder && (
-                <Icon
-                  icon={REMINDER_ICONS[reminder]}
-                  size="xs"
-                  color={reminder === 'blocked' ? 'warning' : 'onSurfaceVariant'}
-                />
-              )}
+            <TaskDetails text={detail} color={detailColor} reminder={reminder}>
               {tag !== undefined && (
                 <Tag label={tag} tone={appearance === 'current' ? 'primary' : 'neutral'} />
               )}
-            </View>
+            </TaskDetails>
+            {isNarrow && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
           </View>
-          {trailing}
+          {!isNarrow && trailing}
         </Touchable>
         {trailingControl && (
           <View style={[styles.control, styles.trailingControl]}>{trailingControl}</View>
@@ -154,8 +140,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  detail: { flexShrink: 1 },
+  stackedTrailing: { alignItems: 'flex-start', paddingTop: 6, paddingBottom: SPACING.xs },
   control: { position: 'absolute', top: 0, bottom: 0, zIndex: 1, justifyContent: 'center' },
   leadingControl: { left: 6 },
   trailingControl: { right: SPACING.sm },

@@ -10,7 +10,7 @@ import { ProgressRing } from '../../components/ProgressRing';
 import type { IsoDate } from '../../domain/dates/calendar';
 import { findNextTask } from '../../domain/tasks/dayPlan';
 import { getCompletionPercent } from '../../domain/tasks/taskStatus';
-import { formatTime } from '../../i18n/format';
+import { formatTime, preventTimeWrap } from '../../i18n/format';
 import { useAppState, useSetting, useToday } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
 import { formatDayCount } from './formatDayCount';
@@ -74,7 +74,7 @@ export function DaySummary({ date }: { date: IsoDate }): ReactElement {
             color={isAllDone ? 'primary' : 'onSurfaceVariant'}
             numberOfLines={2}
           >
-            {caption}
+            {preventTimeWrap(caption)}
           </AppText>
         )}
       </View>

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
+import { useTextScaledWindow } from '../../components/layout/useTextScaledWindow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Touchable } from '../../components/Touchable';
 import { useRootNavigation } from '../../navigation/routes';
@@ -33,6 +34,7 @@ const TEMPLATES = [
 export function TaskTemplates(): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'today.templates' });
   const { colors } = useAppTheme();
+  const { isNarrow } = useTextScaledWindow();
   const navigation = useRootNavigation();
 
   return (
@@ -47,6 +49,7 @@ export function TaskTemplates(): ReactElement {
             }
             style={[
               styles.template,
+              isNarrow && styles.fullWidth,
               { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
             ]}
           >
@@ -74,5 +77,6 @@ const styles = StyleSheet.create({
     borderWidth: SIZES.border,
     borderRadius: RADII.tile,
   },
+  fullWidth: { minWidth: '100%' },
   label: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export const storage = {
     saveFile: 'Save the data as a file',
     reset: 'Reset data',
     resetTitle: 'Reset all data?',
-    resetMessage: 'All tasks, history and settings are deleted for good. This cannot be undone.',
+    resetMessage: 'All tasks, history and settings are deleted for good. It can’t be undone.',
     resetConfirm: 'Reset',
   },
   crash: {

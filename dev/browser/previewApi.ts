@@ -4,6 +4,7 @@ import { readNow } from '../../src/store/appContext';
 import type { AppHost } from '../appHost';
 import { createSampleDocument } from '../sampleData/sampleDocument';
 import type { PreviewDevice } from './previewDevice';
+import { setWindowFontScale } from './windowFontScale';
 
 type NotificationSummary = Pick<LocalNotification, 'id' | 'fireAt' | 'title' | 'body' | 'alarm'>;
 
@@ -16,6 +17,8 @@ export interface PreviewApi {
   listDeliveredNotifications(): Promise<NotificationSummary[]>;
   setPermissionStatus(status: PermissionStatus): void;
   getWidgetSnapshot(): WidgetSnapshot | null;
+  /** Affects layouts that depend on the font scale. The caller resizes the text itself. */
+  setWindowFontScale(fontScale: number): void;
 }
 
 declare global {
@@ -35,6 +38,7 @@ export function createPreviewApi(device: PreviewDevice, host: AppHost): PreviewA
     listPendingNotifications: async () => (await device.notifier.listPending()).map(toSummary),
     listDeliveredNotifications: async () => device.notifier.listDelivered().map(toSummary),
     setPermissionStatus: device.setPermissionStatus,
+    setWindowFontScale,
     getWidgetSnapshot: () => device.widgetUpdater.getSnapshot(readNow(device).date),
   };
 }

@@ -1,4 +1,4 @@
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime, Info } from 'luxon';
 
 import { type IsoDate, MS_PER_DAY, MS_PER_MINUTE, toEpochDay, toIsoDate } from './calendar';
 import { type LocalTime, MINUTES_PER_DAY, toLocalTime, toMinuteOfDay } from './localTime';
@@ -9,6 +9,7 @@ export type IsoInstant = string;
 /** The current time, which every rule takes as a parameter. */
 export interface ZonedNow {
   epochMs: number;
+  /** An IANA id, or a fixed offset such as `UTC+05:30`. */
   timeZone: string;
   date: IsoDate;
   time: LocalTime;
@@ -23,7 +24,7 @@ function lookUpOffsetMs(epochMs: number, timeZone: string): number {
   const offsets = offsetsByTimeZone.get(timeZone) ?? new Map<number, number>();
   let offsetMs = offsets.get(epochMs);
   if (offsetMs === undefined) {
-    offsetMs = IANAZone.create(timeZone).offset(epochMs) * MS_PER_MINUTE;
+    offsetMs = Info.normalizeZone(timeZone).offset(epochMs) * MS_PER_MINUTE;
     offsetsByTimeZone.set(timeZone, offsets.set(epochMs, offsetMs));
   }
   return offsetMs;

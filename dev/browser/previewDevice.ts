@@ -44,8 +44,13 @@ export function createPreviewDevice(): PreviewDevice {
   return {
     ...NATIVE_SERVICES,
     appLifecycle: { addForegroundListener: foregroundListeners.addListener },
-    // A browser's wake lock rejects unless the page is visible and focused.
-    appWindow: { ...NATIVE_SERVICES.appWindow, setKeepAwake: () => Promise.resolve() },
+    appWindow: {
+      ...NATIVE_SERVICES.appWindow,
+      // react-native-web has no `Appearance.setColorScheme`.
+      setTheme() {},
+      // A browser's wake lock rejects unless the page is visible and focused.
+      setKeepAwake: () => Promise.resolve(),
+    },
     clock,
     deviceSettings: {
       getRegionalSettings: () => ({

@@ -32,6 +32,7 @@ export function createFakeDevice(options: DeviceOptions = {}) {
   const state = {
     isSplashVisible: true,
     isKeptAwake: false,
+    windowTheme: 'system',
     settingsOpenCount: 0,
     loggedErrors: [] as string[],
   };
@@ -43,6 +44,9 @@ export function createFakeDevice(options: DeviceOptions = {}) {
         state.isSplashVisible = false;
       },
       async setBackgroundColor() {},
+      setTheme(theme: string) {
+        state.windowTheme = theme;
+      },
       async setKeepAwake(isEnabled: boolean) {
         state.isKeptAwake = isEnabled;
       },

@@ -97,6 +97,14 @@ test('the week start stores its weekday', async () => {
   expect(readStoredSettings(device).weekStart).toBe(0);
 });
 
+test('the theme also applies to the native window', async () => {
+  const device = await openSettings();
+
+  await press('radio', 'Dark');
+
+  expect(device.state.windowTheme).toBe('dark');
+});
+
 test('the theme survives a restart', async () => {
   const device = await openSettings();
 

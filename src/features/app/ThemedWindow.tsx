@@ -15,6 +15,10 @@ export function ThemedWindow({ children }: { children: ReactNode }): ReactElemen
   const colorScheme = themePreference === 'system' ? systemScheme : themePreference;
 
   useEffect(() => {
+    appWindow.setTheme(themePreference);
+  }, [appWindow, themePreference]);
+
+  useEffect(() => {
     void appWindow.setBackgroundColor(COLOR_SCHEMES[colorScheme].background);
   }, [appWindow, colorScheme]);
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { waitForPaint } from '../components/dialogs/waitForPaint';
 import { Screen } from '../components/layout/Screen';
 import { StackHeader } from '../components/layout/StackHeader';
 import { hasPartialTaskSession } from '../domain/focus/timerChanges';
@@ -40,7 +41,8 @@ export function FocusScreen({ navigation, route }: RootScreenProps<'Focus'>): Re
     if (storedTimer === null) {
       setDraftTaskId(taskId);
     } else if (taskId !== null && hasPartialTaskSession(timer, epochMs)) {
-      navigation.setParams({ taskId });
+      // The picker must close first: iOS cannot present a modal while it dismisses another.
+      void waitForPaint().then(() => navigation.setParams({ taskId }));
     } else {
       linkFocusTask(context, taskId);
     }

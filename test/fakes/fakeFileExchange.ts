@@ -2,7 +2,7 @@ import type { FileExchange, PickedFile } from '../../src/services/fileExchange/f
 
 export interface FakeFileExchange extends FileExchange {
   savedFiles: { name: string; text: string }[];
-  /** True from `saveFile` until `deleteSharedCopy`, as on Android. */
+  /** True from `saveFile` until `deleteSharedCopy`. */
   hasSharedCopy: boolean;
   /** True from `pickFile` until `release`, as on iOS. */
   hasPickedCopy: boolean;

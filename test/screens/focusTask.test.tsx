@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { TimerState } from '../../src/domain/focus/timerState';
 import { buildRepeatingTask } from '../factories';
 import { listStoredSessions, openFocusScreen } from '../focusScreen';
-import { press, pressButton, renderApp, runRowAction } from '../renderApp';
+import { advanceTime, press, pressButton, renderApp, runRowAction } from '../renderApp';
 import { buildPausedTimer, buildRunningTimer } from '../timerFactories';
 
 const TASKS = ['Read', 'Write'].map((title) => buildRepeatingTask({ title }));
@@ -105,6 +105,16 @@ describe('task picker', () => {
     await press('radio', /^Write/);
 
     expect(screen.getByText(/focused on “Read” for 10 min/)).toBeOnTheScreen();
+  });
+
+  test('closes in an earlier frame than the one that opens the question', async () => {
+    await openFocusScreen({ data: { tasks: TASKS, timerState: READ_TIMER } });
+    await pressButton('Task, Read');
+
+    fireEvent.press(screen.getByRole('radio', { name: /^Write/ }));
+
+    expect(screen.queryByTestId('dialog')).toBeNull();
+    await advanceTime();
   });
 
   test('unlinks the task', async () => {

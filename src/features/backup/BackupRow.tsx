@@ -1,7 +1,8 @@
 import Upload from 'lucide-react-native/icons/upload';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { waitForPaint } from '../../components/dialogs/waitForPaint';
 import { MenuRow } from '../../components/rows/MenuRow';
 import { formatRelativeDate } from '../../i18n/format';
 import { BackupError } from '../../storage/backupFile';
@@ -17,14 +18,22 @@ export function BackupRow(): ReactElement {
   const today = useToday();
   const lastBackupDate = useAppState((state) => state.deviceState.lastBackupDate);
   const operation = useOperation();
+  const isExporting = useRef(false);
+
+  // On iOS, closing a modal under the share sheet closes the sheet instead and blocks the app.
+  function closeProgress(): Promise<void> {
+    operation.close();
+    return waitForPaint();
+  }
 
   async function createBackup(): Promise<void> {
-    // A second press can arrive before the native modal covers the button.
-    if (operation.step !== null) return;
+    // A second press can arrive before the dialog or the share sheet covers the button.
+    if (isExporting.current) return;
+    isExporting.current = true;
     const reportProgress = await operation.showProgress(t('backup.export.progress'));
     try {
-      const unreadableMonths = await exportBackup(context, reportProgress);
-      if (unreadableMonths.length === 0) return operation.close();
+      const unreadableMonths = await exportBackup(context, reportProgress, closeProgress);
+      if (unreadableMonths.length === 0) return;
       operation.showMessage({
         title: t('backup.export.incompleteTitle'),
         message: t('backup.export.incompleteMessage', { months: formatMonths(unreadableMonths) }),
@@ -38,6 +47,8 @@ export function BackupRow(): ReactElement {
             ? t('backup.export.tooLargeMessage', { limitMb: FILE_LIMIT_MB })
             : t('backup.export.failedMessage'),
       });
+    } finally {
+      isExporting.current = false;
     }
   }
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { waitForPaint } from '../../components/dialogs/waitForPaint';
 import type { ProgressReporter } from '../../domain/progressReporter';
 
 /** Waiting for a frame on every report would take longer than the work itself. */
@@ -28,11 +29,6 @@ export interface Operation {
   /** Resolves once the indicator is on screen, so the caller may then block the thread. */
   showProgress(title: string): Promise<ProgressReporter>;
   close(): void;
-}
-
-/** An animation frame callback runs before the paint, and a timer that it sets runs after it. */
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
 }
 
 /** The state of an `OperationDialog`. */

@@ -12,8 +12,8 @@ export interface PickedFile {
 
 export interface FileExchange {
   /**
-   * Offers a JSON file to the user through the system's share sheet. Resolves when the sheet
-   * closes, also if the user chose no destination: expo-sharing does not report that.
+   * Offers a JSON file to the user through the system's share sheet. Also resolves if the user
+   * cancels, which expo-sharing does not report. On iOS the sheet may then still be open.
    */
   saveFile(fileName: string, text: string): Promise<void>;
   /** Resolves to null if the user cancels the system's file picker. */

@@ -14,6 +14,10 @@ function deleteSharedCopy(): void {
   if (directory.exists) directory.delete();
 }
 
+/**
+ * Keeps the file after `shareAsync` resolves. Android's receiving app may read it later, and the iOS
+ * sheet stays open for another choice after the user cancels one destination.
+ */
 async function saveFile(fileName: string, text: string): Promise<void> {
   deleteSharedCopy();
   const file = new File(Paths.cache, SHARE_DIRECTORY_NAME, fileName);
@@ -25,8 +29,6 @@ async function saveFile(fileName: string, text: string): Promise<void> {
     deleteSharedCopy();
     throw error;
   }
-  // On Android the receiving app may read the file after the share sheet has closed.
-  if (Platform.OS === 'ios') deleteSharedCopy();
 }
 
 async function pickFile(): Promise<PickedFile | null> {

@@ -25,16 +25,21 @@ export async function loadHistoryWithProgress(
   await reportProgress(1);
 }
 
-/** Offers a backup through the share sheet. Resolves to the months that it lacks. */
+/**
+ * Offers a backup through the share sheet, which opens after `beforeShare` resolves. Resolves to the
+ * months that the backup lacks.
+ */
 export async function exportBackup(
   context: AppContext,
   reportProgress: ProgressReporter,
+  beforeShare?: () => Promise<void>,
 ): Promise<IsoMonth[]> {
   await loadHistoryWithProgress(context, reportProgress);
   const { data, manifest } = context.store.getState();
   const unreadableMonths = listUnreadableMonths(manifest);
   const text = serializeBackup({ data, invalidRecords: manifest.invalidRecords, unreadableMonths });
 
+  await beforeShare?.();
   const { date } = refreshNow(context);
   await context.services.fileExchange.saveFile(`dayrung-backup-${date}.json`, text);
   await updateDeviceState(context, { lastBackupDate: date });

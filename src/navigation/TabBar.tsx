@@ -6,7 +6,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -25,13 +25,17 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 /** Four labels must fit side by side on a 320-wide screen. */
 const LABEL_MAX_FONT_SCALE = 1.15;
 
+/** iOS maps neither `tablist` nor `tab` to a trait, and Android throws on `tabbar`. */
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors, shadows } = useAppTheme();
 
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
       style={[
         styles.bar,
         {

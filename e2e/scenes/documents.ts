@@ -12,7 +12,7 @@ const TODAY = '2027-03-17';
 const COLORS = ['green', 'blue', 'purple', 'pink', 'orange', 'yellow', 'lime', 'gray'] as const;
 
 export const LONG_TITLE =
-  'Review the quarterly budget with the whole team and write down every open doubts';
+  'Review the quarterly budget with the whole team and write down all the decisions';
 export const UNBROKEN_TITLE = 'Wm'.repeat(40);
 export const RIGHT_TO_LEFT_TITLE = 'قراءة عشرين صفحة قبل النوم';
 

@@ -74,6 +74,30 @@ export const SETTINGS_SCENES: Scene[] = [
   },
 
   {
+    name: 'backup-failed',
+    async steps(page) {
+      await page.evaluate(() => {
+        URL.createObjectURL = () => {
+          throw new Error('The file cannot be written.');
+        };
+      });
+      await openSetting(page, /^Back up to a file/);
+    },
+    expectedText: 'The backup was not made',
+    expectedLog: /Exporting the backup failed/,
+  },
+  {
+    name: 'restore-progress',
+    async steps(page) {
+      await page.evaluate(() => {
+        // A read that never finishes keeps the dialog open.
+        Blob.prototype.arrayBuffer = () => new Promise(() => undefined);
+      });
+      await chooseBackup(page, BACKUP);
+    },
+    expectedText: 'Reading the backup',
+  },
+  {
     name: 'restore-review',
     steps: (page) => chooseBackup(page, BACKUP),
     expectedText: 'Restore this backup?',

@@ -14,6 +14,21 @@ const NOW = buildNow('2027-03-17 10:06');
 const CONTEXT = { now: NOW, createId: () => 'new id' };
 const TASK = buildRepeatingTask();
 
+describe('editTask with a snoozed reminder', () => {
+  const task = buildRepeatingTask({ startTime: '10:00', reminderEnabled: true });
+  const snooze = { taskId: task.id, date: '2027-03-17', fireAt: '2027-03-17T10:10:00.000Z' };
+  const data = buildData({ tasks: [task], snoozes: [snooze] });
+  const draft = toTaskDraft(task, NOW.date);
+
+  test('cancels the snooze when the start time changes', () => {
+    expect(editTask(data, task, { ...draft, startTime: '15:00' }, NOW).snoozes).toEqual([]);
+  });
+
+  test('keeps the snooze when only the title changes', () => {
+    expect(editTask(data, task, { ...draft, title: 'Swim' }, NOW).snoozes).toEqual([snooze]);
+  });
+});
+
 describe('setMark', () => {
   test('keeps one completion when a date is completed twice', () => {
     const completions = buildCompletions(TASK, ['2027-03-17']);

@@ -33,7 +33,9 @@ export function editTask(
   draft: TaskDraft,
   now: ZonedNow,
 ): PlannerData {
-  const editedData = replaceTask(data, task, applyDraft(task, draft, now));
+  // A snooze postpones the reminder of the previous start time, and the new one has its own.
+  const baseData = task.startTime === draft.startTime ? data : cancelSnoozes(data, task);
+  const editedData = replaceTask(baseData, task, applyDraft(task, draft, now));
   if (task.kind === draft.kind) return editedData;
   return { ...editedData, history: removeTaskMarks(editedData.history, task.id) };
 }

@@ -78,6 +78,12 @@ describe('fields with a default', () => {
     });
   });
 
+  test('an idle timer at the start of a cycle, without plannedMin, is no timer', () => {
+    const timerState = { status: 'idle', phase: 'focus', intervalIndex: 0, remainingSec: 1500 };
+
+    expect(parseFields({ timerState }).data.timerState).toBeNull();
+  });
+
   test('an absent or invalid setting takes its default, and the others stay', () => {
     const { data } = parseFields({ settings: { focusMin: 500, theme: 'dark' } });
 

@@ -51,8 +51,13 @@ function assertSupportedVersion(json: unknown): void {
 function fillTimerState(
   timerState: v.InferOutput<typeof timerStateSchema>,
   settings: Settings,
-): TimerState {
-  const plannedMin = timerState.plannedMin ?? getPhaseLengthMin(timerState.phase, settings);
+): TimerState | null {
+  // Without `plannedMin`, a document stores "no timer" as an idle timer at the start of a cycle.
+  const { status, phase, intervalIndex } = timerState;
+  const isCycleStart = status === 'idle' && phase === 'focus' && intervalIndex === 0;
+  if (isCycleStart && !timerState.plannedMin) return null;
+
+  const plannedMin = timerState.plannedMin ?? getPhaseLengthMin(phase, settings);
   return { ...timerState, plannedMin };
 }
 

@@ -9,6 +9,7 @@ function buildDraft(overrides) {
 
 test.each([
   ['a blank title', { title: ' \t ' }, { title: 'titleRequired' }],
+  ['a title of zero-width characters', { title: '\u200B \u2060' }, { title: 'titleRequired' }],
   ['81 characters of title', { title: 'a'.repeat(81) }, { title: 'titleTooLong' }],
   ['501 characters of notes', { notes: 'a'.repeat(501) }, { notes: 'notesTooLong' }],
   ['no weekday', { recurrence: NO_WEEKDAYS }, { weekdays: 'weekdayRequired' }],

@@ -13,6 +13,9 @@ import {
   type TaskKind,
 } from './task';
 
+/** Matches any character except white space and the zero-width characters that `trim` keeps. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\u200B-\u200F\u2060]/;
+
 /** The editor's values. It keeps both `recurrence` and `date`, so switching `kind` loses neither. */
 export interface TaskDraft {
   kind: TaskKind;
@@ -90,7 +93,7 @@ export function validateTaskDraft(draft: TaskDraft): TaskDraftErrors {
   const errors: TaskDraftErrors = {};
 
   const titleLength = countCharacters(draft.title.trim());
-  if (titleLength === 0) errors.title = 'titleRequired';
+  if (!VISIBLE_CHARACTER_PATTERN.test(draft.title)) errors.title = 'titleRequired';
   if (titleLength > MAX_TITLE_LENGTH) errors.title = 'titleTooLong';
   if (countCharacters(draft.notes.trim()) > MAX_NOTES_LENGTH) errors.notes = 'notesTooLong';
 

@@ -36,6 +36,15 @@ test('shows the notes and the streaks over the whole history', async () => {
   expect(screen.getByLabelText('Best, 103')).toBeOnTheScreen();
 });
 
+test('a routine that was paused on its first day keeps its start date when resumed', async () => {
+  const recurrence = buildRecurrence({ startDate: '2027-03-01' });
+  await openFromTab('Repeating', buildRepeatingTask({ recurrence, paused: true }));
+
+  await pressButton('Resume');
+
+  expect(screen.getByText('1 March')).toBeOnTheScreen();
+});
+
 test('shows the last 14 days', async () => {
   await openRoutine();
 

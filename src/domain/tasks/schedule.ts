@@ -85,8 +85,14 @@ export function listNextDates(task: RepeatingTask, startDate: IsoDate, count: nu
   return listScheduledDays(task, toEpochDay(startDate), Infinity, count).map(toIsoDate);
 }
 
-export function findFirstScheduledDate(task: RepeatingTask): IsoDate | undefined {
+function findFirstScheduledDate(task: RepeatingTask): IsoDate | undefined {
   return listScheduledDays(task, -Infinity, Infinity, 1).map(toIsoDate)[0];
+}
+
+/** Returns the first scheduled date, or the start date if `task` was paused on or before that. */
+export function getFirstDate(task: RepeatingTask): IsoDate {
+  const { paused, recurrence } = task.scheduleHistory[0] ?? task;
+  return paused ? recurrence.startDate : (findFirstScheduledDate(task) ?? recurrence.startDate);
 }
 
 function hasScheduledDateBefore(task: RepeatingTask, date: IsoDate): boolean {

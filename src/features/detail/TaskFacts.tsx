@@ -14,7 +14,7 @@ import { MenuRow } from '../../components/rows/MenuRow';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { rowStyles } from '../../components/rows/rowStyles';
 import { toLocalDate } from '../../domain/dates/zonedTime';
-import { findFirstScheduledDate } from '../../domain/tasks/schedule';
+import { getFirstDate } from '../../domain/tasks/schedule';
 import type { Task } from '../../domain/tasks/task';
 import { formatDayMonth } from '../../i18n/format';
 import { useAppState, useToday } from '../../store/hooks';
@@ -48,8 +48,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'detail' });
   const today = useToday();
   const timeZone = useAppState((state) => state.now.timeZone);
-  const startDate =
-    task.kind === 'repeating' ? (findFirstScheduledDate(task) ?? task.recurrence.startDate) : null;
+  const startDate = task.kind === 'repeating' ? getFirstDate(task) : null;
 
   return (
     <RowGroup>

@@ -30,6 +30,14 @@ function queryDiscardQuestion() {
   return screen.queryByRole('heading', { name: 'Discard changes?' });
 }
 
+test('a line break in a pasted title becomes a space', async () => {
+  await renderApp();
+
+  await startNewTask('Morning\r\nrun');
+
+  expect(screen.getByLabelText('Title')).toHaveProp('value', 'Morning run');
+});
+
 test.each([
   ['Today', 'Repeating'],
   ['Repeating', 'Repeating'],

@@ -23,7 +23,7 @@ export function RecentHistoryCard({ task }: { task: RepeatingTask }): ReactEleme
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" aria-level={2} variant="cardTitle">
+        <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.title}>
           {t('detail.lastDays')}
         </AppText>
         <Button
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingLeft: SPACING.xs,
   },
+  title: { paddingVertical: SPACING.sm },
   // The label aligns with the card's content on either side.
   link: { marginHorizontal: -SPACING.sm },
   week: { flexDirection: 'row' },

@@ -49,12 +49,14 @@ function Rules({ labels }: { labels: string[] }): ReactElement {
 
 function XAxis({ report, selectedPeriod }: Omit<ChartProps, 'onSelect'>): ReactElement {
   const labels = useMemo(() => listAxisLabels(report), [report]);
+  // Centered under the narrow last bar of 30, a label would reach the card's border.
+  const endAlignedIndex = report.range === 'days30' ? labels.length - 1 : null;
   return (
     <View aria-hidden style={styles.xAxis}>
       {labels.map((label, index) => (
         <View key={index} style={styles.xSlot}>
           {label !== null && (
-            <View style={styles.xLabel}>
+            <View style={[styles.xLabel, index === endAlignedIndex && styles.endAlignedLabel]}>
               <AppText
                 {...AXIS_TEXT_PROPS}
                 color={report.periods[index] === selectedPeriod ? 'onSurface' : 'onSurfaceVariant'}
@@ -142,6 +144,7 @@ const styles = StyleSheet.create({
   xAxis: { height: X_AXIS_HEIGHT, flexDirection: 'row' },
   xSlot: { flex: 1, alignItems: 'center' },
   xLabel: { position: 'absolute', width: X_LABEL_WIDTH, alignItems: 'center' },
+  endAlignedLabel: { right: -SPACING.sm, alignItems: 'flex-end' },
   noteArea: {
     position: 'absolute',
     top: PLOT_PADDING,

@@ -171,6 +171,14 @@ test('a skipped task leaves the count', async () => {
   expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
 });
 
+test('a skipped row shows no reminder', async () => {
+  await renderApp({ data: { tasks: [{ ...WALK, reminderEnabled: true }] } });
+
+  await runRowAction('Lunch walk', 'Skip');
+
+  expect(getRow('Lunch walk')).toHaveAccessibleName('Lunch walk, 12:30, Skipped');
+});
+
 test('"Move to tomorrow" takes a to-do off today', async () => {
   await renderApp({ data: { tasks: [OVERDUE_TODO] } });
 

@@ -42,17 +42,19 @@ export const RepeatingRow = memo(function RepeatingRow({
       : null,
   );
 
+  function getSpokenDetail(): string | undefined {
+    if (task.paused) return t('tasks.status.paused');
+    const count = countCompletions(statuses);
+    return count.dueCount > 0 ? t('tasks.repeating.lastWeek', { ...count }) : undefined;
+  }
+
   return (
     <TaskSlice task={task} dividerInset={DIVIDER_INSET} {...position}>
       {(deleteCommand) => (
         <TaskRow
           task={task}
           detail={detail}
-          spokenDetail={
-            task.paused
-              ? t('tasks.status.paused')
-              : t('tasks.repeating.lastWeek', { ...countCompletions(statuses) })
-          }
+          spokenDetail={getSpokenDetail()}
           appearance={task.paused ? 'inactive' : 'normal'}
           leading={<ColorBar color={task.paused ? 'gray' : task.color} />}
           trailing={

@@ -58,7 +58,9 @@ export function TaskRow({
   const { isNarrow } = useTextScaledWindow();
   const isPermissionMissing = useIsPermissionMissing();
   const allowedReminder = task.alarm ? 'alarm' : 'plain';
-  const reminder = task.reminderEnabled && (isPermissionMissing ? 'blocked' : allowedReminder);
+  // A paused task and a skipped occurrence have no reminder.
+  const hasReminder = task.reminderEnabled && appearance !== 'inactive';
+  const reminder = hasReminder && (isPermissionMissing ? 'blocked' : allowedReminder);
   const nameParts = [
     task.title,
     detail,

@@ -3,7 +3,7 @@ export const dates = {
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   daysAgo_one: '{{count}} day ago',
-  daysAgo_other: '{{count}} days ago',
+  daysAgo_other: '{{count, number}} days ago',
   minutes: '{{count, number}} min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',

@@ -66,6 +66,11 @@ async function timeSession(page: Page) {
   timings['Open the editor'] = await timeClick(getButton('Add task'), '[aria-label="Save"]');
   await getButton('Cancel').click();
   timings['Open Focus'] = await timeClick(getButton('Focus timer'), '[role="timer"]');
+  timings['Open the task picker'] = await timeClick(
+    getButton('Choose a task'),
+    '[aria-label="Focus on"] [role="radio"]',
+  );
+  await getButton('Close').click();
   await getButton('Minimise').click();
   timings['Open Settings'] = await timeClick(getButton('Settings'), '[role="switch"]');
   await getButton('Back').click();

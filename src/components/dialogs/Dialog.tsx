@@ -31,11 +31,19 @@ interface DialogProps {
   onClose?: () => void;
   /** Pinned under the scrolling `children`. */
   footer?: ReactNode;
+  /** False if `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
 /** Open while mounted. A native modal window hides the screen behind it from screen readers. */
-export function Dialog({ title, onClose, footer, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
+}: DialogProps): ReactElement {
   const { t } = useTranslation();
   const { colors, shadows } = useAppTheme();
   const entranceStyle = useEntranceStyle();
@@ -105,7 +113,11 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
                 />
               )}
             </View>
-            <FormScrollView contentStyle={styles.body}>{children}</FormScrollView>
+            {isScrollable ? (
+              <FormScrollView contentStyle={styles.body}>{children}</FormScrollView>
+            ) : (
+              children
+            )}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </Animated.View>
           {/* The scrim target follows the card so that the card receives the initial focus. */}

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
@@ -8,6 +8,9 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { Dialog } from './Dialog';
+
+/** Fills a tablet's height, so that the dialog does not grow after it has opened. */
+const INITIAL_OPTION_COUNT = 24;
 
 interface OptionDialogProps<Value> {
   title: string;
@@ -27,13 +30,19 @@ export function OptionDialog<Value>({
 }: OptionDialogProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <Dialog title={title} onClose={onClose}>
-      <View role="radiogroup" aria-label={title} style={styles.list}>
-        {options.map((option, index) => {
+    <Dialog title={title} isScrollable={false} onClose={onClose}>
+      <FlatList
+        role="radiogroup"
+        aria-label={title}
+        data={options}
+        initialNumToRender={INITIAL_OPTION_COUNT}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        renderItem={({ item: option }) => {
           const isSelected = option.value === value;
           return (
             <Touchable
-              key={index}
               role="radio"
               aria-checked={isSelected}
               onPress={() => {
@@ -59,15 +68,15 @@ export function OptionDialog<Value>({
               {isSelected && <Icon icon={Check} color="onPrimaryContainer" isBold />}
             </Touchable>
           );
-        })}
-      </View>
+        }}
+      />
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
   // The option labels align with the dialog title.
-  list: { gap: SPACING.xxs, marginHorizontal: -SPACING.md },
+  list: { gap: SPACING.xxs, paddingHorizontal: SPACING.page - SPACING.md },
   option: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',

@@ -9,7 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-const NODE_TEST_DIRECTORIES = ['src/domain', 'src/storage', 'src/store', 'plugins', 'scripts'];
+const NODE_TEST_DIRECTORIES = ['src/domain', 'src/storage', 'src/store', 'scripts'];
 
 function createPlatformProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);

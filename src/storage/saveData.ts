@@ -56,7 +56,7 @@ export async function writeEmptyDocument(context: StorageContext): Promise<void>
 
 /**
  * Writes changed old months to new segments, then the main key. An interruption before that last
- * write leaves the previous state whole.
+ * write leaves the previous state consistent.
  */
 export async function saveData(
   context: StorageContext,

@@ -9,10 +9,10 @@ export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
+export const SHORTEST_MONTH_DAY_COUNT = 28;
 
 const EPOCH_WEEKDAY = 4;
 const ISO_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const SHORTEST_MONTH_DAY_COUNT = 28;
 
 export function toEpochDay(date: IsoDate): EpochDay {
   return Date.parse(date) / MS_PER_DAY;

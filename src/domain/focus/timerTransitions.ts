@@ -1,6 +1,7 @@
 import { MS_PER_SECOND } from '../dates/calendar';
 import { SECONDS_PER_MINUTE } from '../dates/localTime';
 import { toIsoInstant } from '../dates/zonedTime';
+import { toPhaseEndId } from '../reminders/notificationId';
 import type { Settings } from '../settings/settings';
 import { getPhaseLengthMin, type TimerPhase, type TimerState } from './timerState';
 
@@ -68,7 +69,7 @@ export function applyPhaseLength(timer: TimerState, settings: Settings): TimerSt
 
 function runUntil(timer: TimerState, endMs: number): TimerState {
   const endsAt = toIsoInstant(endMs);
-  return { ...timer, status: 'running', endsAt, scheduledNotificationId: `timer:${endsAt}` };
+  return { ...timer, status: 'running', endsAt, scheduledNotificationId: toPhaseEndId(endsAt) };
 }
 
 /** Starts an idle phase or resumes a paused one. */

@@ -10,6 +10,7 @@ const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Loop formats positions in the phone's locale, which has its own digits in Arabic and Persian. */
 export function toAsciiDigits(text: string): string {
+  // In both ranges, the last hexadecimal digit of the code point is the value of the digit.
   return text.replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
 }
 

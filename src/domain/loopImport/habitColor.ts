@@ -1,10 +1,10 @@
-import { TASK_COLORS, type TaskColor } from '../tasks/task';
+import { DEFAULT_TASK_COLOR, type TaskColor } from '../tasks/task';
 
 const HEX_COLOR_PATTERN = /^#?([\da-f]{2})([\da-f]{2})([\da-f]{2})$/i;
 /** A color whose channels differ by less than this has no usable hue. */
 const MIN_CHROMA = 32;
 
-/** In degrees. The light and the dark shade of a task color share a hue, and little else. */
+/** In degrees. The hue is the only property that a task color has in both themes. */
 const TASK_COLOR_HUES: [TaskColor, number][] = [
   ['orange', 20],
   ['yellow', 44],
@@ -23,7 +23,7 @@ function calculateHueDistance(firstHue: number, secondHue: number): number {
 /** Returns the default color if `hexColor` is not `#rrggbb`. */
 export function findNearestTaskColor(hexColor: string): TaskColor {
   const match = HEX_COLOR_PATTERN.exec(hexColor);
-  if (!match) return TASK_COLORS[0];
+  if (!match) return DEFAULT_TASK_COLOR;
   const [red = 0, green = 0, blue = 0] = match.slice(1).map((digits) => parseInt(digits, 16));
   if (Math.max(red, green, blue) - Math.min(red, green, blue) < MIN_CHROMA) return 'gray';
 

@@ -60,7 +60,11 @@ function rankPairs(
 }
 
 /** `habits` share one name, and `tasks` were imported under that name. */
-function identifyNamesakes(habits: LoopHabit[], tasks: Task[], history: History): HabitIdentity[] {
+function identifySameNameHabits(
+  habits: LoopHabit[],
+  tasks: Task[],
+  history: History,
+): HabitIdentity[] {
   const tasksByHabit = new Map<LoopHabit, Task>();
   const unpairedTasks = new Set(tasks);
   for (const { habit, task } of rankPairs(habits, tasks, history)) {
@@ -92,9 +96,9 @@ export function identifyHabits(habits: LoopHabit[], data: TaskData): HabitIdenti
   const allTasks = [...data.tasks, ...completedTodos];
 
   return [...habitsByPrefix]
-    .flatMap(([prefix, namesakes]) => {
+    .flatMap(([prefix, sameNameHabits]) => {
       const tasks = allTasks.filter((task) => task.id.startsWith(prefix));
-      return identifyNamesakes(namesakes, tasks, data.history);
+      return identifySameNameHabits(sameNameHabits, tasks, data.history);
     })
     .sort((first, second) => first.habit.position - second.habit.position);
 }

@@ -1,8 +1,9 @@
+import type { IsoInstant } from '../dates/zonedTime';
 import type { OccurrenceKey } from '../history/records';
 
 export const RENEWAL_ID = 'renewal';
 
-const TIMER_ID_PREFIX = 'timer:';
+const PHASE_END_ID_PREFIX = 'timer:';
 const OCCURRENCE_ID_PATTERN = /^(reminder|snooze):(\d{4}-\d{2}-\d{2}):(.+)$/;
 
 type OccurrenceKind = 'reminder' | 'snooze';
@@ -15,9 +16,13 @@ export function toNotificationId(kind: OccurrenceKind, { taskId, date }: Occurre
   return `${kind}:${date}:${taskId}`;
 }
 
+export function toPhaseEndId(endsAt: IsoInstant): string {
+  return `${PHASE_END_ID_PREFIX}${endsAt}`;
+}
+
 export function parseNotificationId(id: string): NotificationSubject {
   if (id === RENEWAL_ID) return { kind: 'renewal' };
-  if (id.startsWith(TIMER_ID_PREFIX)) return { kind: 'phaseEnd' };
+  if (id.startsWith(PHASE_END_ID_PREFIX)) return { kind: 'phaseEnd' };
   const [, kind, date, taskId] = OCCURRENCE_ID_PATTERN.exec(id) ?? [];
   if (!date || !taskId) return { kind: 'unknown' };
   return { kind: kind === 'snooze' ? 'snooze' : 'reminder', occurrence: { taskId, date } };

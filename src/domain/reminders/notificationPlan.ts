@@ -39,8 +39,8 @@ function compareReminders(first: PlannedReminder, second: PlannedReminder): numb
 
 /**
  * Lists the notifications that should be pending, at most `slotCount` and in order of priority:
- * the timer's phase end, the renewal, then reminders nearest first. The renewal fires in place of
- * the earliest reminder that is left out.
+ * the timer's phase end, the renewal, then reminders nearest first. The renewal fires at the time of
+ * the earliest omitted reminder.
  */
 export function planNotifications(
   data: PlannerData,

@@ -55,7 +55,9 @@ function groupTasksByDay(
       tasksByDay.set(day, dayTasks);
     }
   }
-  return [...tasksByDay].filter(([day]) => day >= firstDay).sort(([a], [b]) => a - b);
+  return [...tasksByDay]
+    .filter(([day]) => day >= firstDay)
+    .sort(([first], [second]) => first - second);
 }
 
 /**
@@ -67,13 +69,13 @@ export function listUpcomingReminders(
   now: ZonedNow,
   minCount: number,
 ): UpcomingReminders {
-  const today = toEpochDay(now.date);
-  const lastHorizonDay = today + HORIZON_DAY_COUNT - 1;
+  const todayDay = toEpochDay(now.date);
+  const lastHorizonDay = todayDay + HORIZON_DAY_COUNT - 1;
   const schedulable: PlannedReminder[] = [];
   const beyondHorizon: PlannedReminder[] = [];
 
-  for (const [day, tasks] of groupTasksByDay(data, today, lastHorizonDay)) {
-    // One more day follows the count: its offsets can reach back into the day before it.
+  for (const [day, tasks] of groupTasksByDay(data, todayDay, lastHorizonDay)) {
+    // One more day is read after `minCount` is reached: its reminders can fire on the day before.
     const isLastNeededDay = schedulable.length >= minCount;
     const date = toIsoDate(day);
     for (const task of tasks) {

@@ -5,7 +5,7 @@ import { listScheduledDays } from './schedule';
 import type { Task } from './task';
 import { getTaskStatus } from './taskStatus';
 
-/** Enough occurrences for a daily task to meet every monthly one. */
+/** The occurrences of a daily task then cover every day of a month. */
 const CHECKED_OCCURRENCE_COUNT = 31;
 /** A range can cross midnight, so an occurrence of the previous or the next day can overlap. */
 const ADJACENT_DAY_OFFSETS = [0, -1, 1];

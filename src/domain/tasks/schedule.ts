@@ -1,11 +1,12 @@
 import {
   addDays,
-  type EpochDay,
   getWeekday,
-  type IsoDate,
   MS_PER_DAY,
+  SHORTEST_MONTH_DAY_COUNT,
   toEpochDay,
   toIsoDate,
+  type EpochDay,
+  type IsoDate,
 } from '../dates/calendar';
 import { memoizeByReference } from '../memoizeByReference';
 import type { Recurrence, RepeatingTask, Schedule, SchedulePeriod } from './task';
@@ -34,7 +35,8 @@ function createDayMatcher(recurrence: Recurrence): ActiveRange['matchesDay'] {
     case 'monthly':
       return (epochDay) => {
         const day = getEpochDayOfMonth(epochDay);
-        const isLastDayOfMonth = day >= 28 && getEpochDayOfMonth(epochDay + 1) === 1;
+        const isLastDayOfMonth =
+          day >= SHORTEST_MONTH_DAY_COUNT && getEpochDayOfMonth(epochDay + 1) === 1;
         return isLastDayOfMonth ? dayOfMonth >= day : dayOfMonth === day;
       };
   }

@@ -12,6 +12,7 @@ export const TASK_COLORS = [
   'lime',
   'gray',
 ] as const;
+export const DEFAULT_TASK_COLOR: TaskColor = 'green';
 export const RECURRENCE_MODES = ['daily', 'weekdays', 'interval', 'monthly'] as const;
 export const REMINDER_OFFSETS_MIN = [0, 5, 10, 15, 30, 60] as const;
 

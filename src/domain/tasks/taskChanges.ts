@@ -21,7 +21,7 @@ function cancelSnoozes(data: PlannerData, task: Task, date?: IsoDate): PlannerDa
   return snoozes.length === data.snoozes.length ? data : { ...data, snoozes };
 }
 
-/** `history` must be fully loaded. */
+/** True if changing `task` to `kind` deletes records. `data.history` must be fully loaded. */
 export function wouldDeleteHistory(data: PlannerData, task: Task, kind: TaskKind): boolean {
   if (task.kind === kind) return false;
   return task.completedAt !== null || hasMarks(data.history, task.id);

@@ -5,6 +5,7 @@ import { changeSchedule } from './schedule';
 import {
   countCharacters,
   createRecurrence,
+  DEFAULT_TASK_COLOR,
   MAX_NOTES_LENGTH,
   MAX_TITLE_LENGTH,
   type Recurrence,
@@ -59,7 +60,7 @@ export function createNewDraft(
     reminderEnabled: false,
     reminderOffsetMin,
     alarm: false,
-    color: 'green',
+    color: DEFAULT_TASK_COLOR,
     ...initialValues,
   };
 }

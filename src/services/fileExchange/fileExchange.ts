@@ -1,4 +1,4 @@
-/** It has no name: Android's picker returns a document id in its position. */
+/** Has no name field, because Android's picker reports a document id as the file name. */
 export interface PickedFile {
   /**
    * Known before the content is read, so that an oversized file can be refused at once. It is 0 if

@@ -2,11 +2,12 @@ import * as v from 'valibot';
 
 import {
   DAY_OF_MONTH_RANGE,
+  DEFAULT_TASK_COLOR,
   DURATION_RANGE_MIN,
   EVERY_N_DAYS_RANGE,
   REMINDER_OFFSET_RANGE_MIN,
-  type Task,
   TASK_COLORS,
+  type Task,
 } from '../../domain/tasks/task';
 import {
   createIntegerSchema,
@@ -62,7 +63,7 @@ const taskEntries = {
   reminderEnabled: flagSchema,
   reminderOffsetMin: v.nullish(createIntegerSchema(REMINDER_OFFSET_RANGE_MIN), 0),
   alarm: flagSchema,
-  color: v.fallback(v.picklist(TASK_COLORS), TASK_COLORS[0]),
+  color: v.fallback(v.picklist(TASK_COLORS), DEFAULT_TASK_COLOR),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 };

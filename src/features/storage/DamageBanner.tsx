@@ -6,7 +6,7 @@ import { Banner } from '../../components/Banner';
 import { getMonthStartDate } from '../../domain/dates/calendar';
 import { formatDate } from '../../i18n/format';
 import { listUnreadableMonths } from '../../storage/manifest';
-import { updateDeviceState } from '../../store/actions/saveActions';
+import { updateDeviceState } from '../../store/actions/deviceStateActions';
 import { useAppContext, useAppState } from '../../store/hooks';
 import { selectUnreadableRecordCount } from '../../store/selectors';
 

@@ -9,21 +9,8 @@ import {
 } from '../../storage/backupFile';
 import { listUnreadableMonths } from '../../storage/manifest';
 import { type AppContext, refreshNow } from '../appContext';
-import { loadHistory } from './historyActions';
-import { updateDeviceState } from './saveActions';
-
-/** Loads the whole history, and passes the progress of that to `reportProgress`. */
-export async function loadHistoryWithProgress(
-  context: AppContext,
-  reportProgress: ProgressReporter,
-): Promise<void> {
-  const unsubscribe = context.store.subscribe(({ historyLoadProgress }, previous) => {
-    const hasAdvanced = historyLoadProgress !== previous.historyLoadProgress;
-    if (hasAdvanced && historyLoadProgress !== null) void reportProgress(historyLoadProgress);
-  });
-  await loadHistory(context).finally(unsubscribe);
-  await reportProgress(1);
-}
+import { updateDeviceState } from './deviceStateActions';
+import { loadHistoryWithProgress } from './historyActions';
 
 /**
  * Offers a backup through the share sheet, which opens after `beforeShare` resolves. Resolves to the

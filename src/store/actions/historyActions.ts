@@ -1,4 +1,5 @@
 import type { IsoMonth } from '../../domain/dates/calendar';
+import type { ProgressReporter } from '../../domain/progressReporter';
 import { mergeSegment, readSegment, type StoredData } from '../../storage/loadData';
 import {
   listUnloadedSegments,
@@ -84,4 +85,17 @@ export async function loadHistory(context: AppContext, startMonth = ALL_MONTHS):
     );
   }
   store.setState({ historyLoadProgress: null });
+}
+
+/** Loads the whole history, and passes the progress of that to `reportProgress`. */
+export async function loadHistoryWithProgress(
+  context: AppContext,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  const unsubscribe = context.store.subscribe(({ historyLoadProgress }, previous) => {
+    const hasAdvanced = historyLoadProgress !== previous.historyLoadProgress;
+    if (hasAdvanced && historyLoadProgress !== null) void reportProgress(historyLoadProgress);
+  });
+  await loadHistory(context).finally(unsubscribe);
+  await reportProgress(1);
 }

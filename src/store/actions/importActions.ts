@@ -10,7 +10,7 @@ import type { PickedFile } from '../../services/fileExchange/fileExchange';
 import { saveData } from '../../storage/saveData';
 import type { StorageContext } from '../../storage/storageContext';
 import { type AppContext, refreshNow } from '../appContext';
-import { loadHistoryWithProgress } from './backupActions';
+import { loadHistoryWithProgress } from './historyActions';
 import { cleanUpStorage, commitOrRollBack } from './saveActions';
 
 export interface ImportReview {

@@ -1,5 +1,5 @@
 import type { AppContext } from '../appContext';
-import { updateDeviceState } from './saveActions';
+import { updateDeviceState } from './deviceStateActions';
 
 const contextsWithOpenPrompt = new WeakSet<AppContext>();
 

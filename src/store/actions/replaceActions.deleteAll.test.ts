@@ -13,8 +13,8 @@ import {
 import { buildRunningTimer } from '../../../test/timerFactories';
 import { createEmptyLists } from '../../storage/recordLists';
 import { MAIN_KEY } from '../../storage/storageKeys';
+import { updateDeviceState } from './deviceStateActions';
 import { deleteAllData, restoreDocument } from './replaceActions';
-import { updateDeviceState } from './saveActions';
 
 jest.useFakeTimers();
 

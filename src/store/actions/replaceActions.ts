@@ -9,8 +9,9 @@ import { writeReplacedCopy } from '../../storage/recoveryCopies';
 import { type ProgressListener, saveData, writeEmptyDocument } from '../../storage/saveData';
 import type { StorageContext } from '../../storage/storageContext';
 import { type AppContext, refreshNow } from '../appContext';
+import { writeDeviceState } from './deviceStateActions';
 import { activateData } from './loadActions';
-import { cleanUpStorage, commitOrRollBack, writeChanges, writeDeviceState } from './saveActions';
+import { cleanUpStorage, commitOrRollBack, writeChanges } from './saveActions';
 
 async function commitReplacement(
   context: AppContext,

@@ -1,12 +1,12 @@
 import { toIsoInstant } from '../../domain/dates/zonedTime';
 import { removeUnlistedKeys } from '../../storage/cleanup';
-import { type DeviceState, saveDeviceState } from '../../storage/deviceState';
 import { writeDailyCopy } from '../../storage/recoveryCopies';
 import { listMonthsToArchive, saveData } from '../../storage/saveData';
 import type { StorageContext } from '../../storage/storageContext';
 import type { AppContext } from '../appContext';
 import type { AppState } from '../appState';
 import { selectDamageCount } from '../selectors';
+import { writeDeviceState } from './deviceStateActions';
 
 /** A failure is only logged: unlisted keys take space but do not affect the data. */
 export async function cleanUpStorage(context: AppContext, storage: StorageContext): Promise<void> {
@@ -64,33 +64,6 @@ export async function commitOrRollBack(
     await writeChanges(context, storage);
     throw error;
   }
-}
-
-function setDeviceState({ store }: AppContext, changes: Partial<DeviceState>): void {
-  store.setState((state) => ({ deviceState: { ...state.deviceState, ...changes } }));
-}
-
-/** Call inside a storage job. A failure is only logged. */
-export async function writeDeviceState(
-  context: AppContext,
-  changes: Partial<DeviceState>,
-): Promise<void> {
-  const { services, store } = context;
-  setDeviceState(context, changes);
-  try {
-    await saveDeviceState(services.keyValueStore, store.getState().deviceState);
-  } catch (error) {
-    services.logger.logError('Saving the device state failed.', error);
-  }
-}
-
-/** The state changes at once; the write waits for earlier storage jobs. */
-export function updateDeviceState(
-  context: AppContext,
-  changes: Partial<DeviceState>,
-): Promise<void> {
-  setDeviceState(context, changes);
-  return context.runStorageJob(() => writeDeviceState(context, {}));
 }
 
 function isDailyCopyDue(state: AppState): boolean {

@@ -1,4 +1,3 @@
-import type { TimerState } from '../src/domain/focus/timerState';
 import type { OneTimeTask, RepeatingTask } from '../src/domain/tasks/task';
 import { buildRepeatingTask, buildTodo } from './factories';
 
@@ -23,19 +22,4 @@ export function buildHourlyTasks(taskCount: number): RepeatingTask[] {
       reminderOffsetMin: 0,
     }),
   );
-}
-
-/** A first focus phase of 25 minutes. */
-export function buildTimerEndingAt(endsAt: string): TimerState {
-  return {
-    status: 'running',
-    phase: 'focus',
-    intervalIndex: 0,
-    taskId: null,
-    plannedMin: 25,
-    startedAt: new Date(Date.parse(endsAt) - 25 * 60_000).toISOString(),
-    endsAt,
-    remainingSec: 1500,
-    scheduledNotificationId: `timer:${endsAt}`,
-  };
 }

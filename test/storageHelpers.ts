@@ -55,7 +55,8 @@ export function listCompletionDates({ store }: AppContext) {
   return completions.map(({ date }) => date).sort();
 }
 
-export async function listStoredCompletionDates(device: FakeDevice) {
+/** Lists the dates that a new launch loads from the main key and the segments. */
+export async function loadCompletionDates(device: FakeDevice) {
   return listCompletionDates(await launchWithHistory(device));
 }
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp, resumeAppAt, setForeground } from '../renderApp';
+import { openFocusScreen } from '../focusScreen';
+import { pressButton, resumeAppAt, setForeground } from '../renderApp';
 
 async function startTimer() {
-  const device = await renderApp({ now: '2027-03-17 10:00' });
-  await pressButton('Focus timer');
+  const device = await openFocusScreen({ now: '2027-03-17 10:00' });
   await pressButton('Start');
   return device;
 }

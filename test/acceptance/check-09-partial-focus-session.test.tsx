@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, renderApp, resumeAppAt } from '../renderApp';
+import { openFocusScreen } from '../focusScreen';
+import { openTab, pressButton, resumeAppAt } from '../renderApp';
 
 test('check 9: a session that is stopped after 10 minutes and kept is on the focus chart', async () => {
-  const device = await renderApp({ now: '2027-03-17 10:00' });
-  await pressButton('Focus timer');
+  const device = await openFocusScreen({ now: '2027-03-17 10:00' });
   await pressButton('Start');
   await resumeAppAt(device, '2027-03-17 10:10');
 

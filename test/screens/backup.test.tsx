@@ -10,7 +10,6 @@ import {
   buildRepeatingTask,
   buildTodo,
 } from '../factories';
-import type { FakeDevice } from '../fakes/fakeDevice';
 import { buildLoopZip } from '../loopFixtures';
 import {
   advanceTime,
@@ -20,6 +19,7 @@ import {
   renderApp,
   restartApp,
 } from '../renderApp';
+import { openSettings, pickBackup, restoreBackup } from '../settingsScreen';
 
 const RUN = buildRepeatingTask();
 const CURRENT_DATA = { tasks: [RUN], completions: buildCompletions(RUN, ['2026-11-05']) };
@@ -32,23 +32,6 @@ const BACKUP_DOCUMENT = toDocument(
   }),
 );
 const BACKUP_TEXT = JSON.stringify(BACKUP_DOCUMENT);
-
-async function openSettings() {
-  const device = await renderApp({ data: CURRENT_DATA });
-  await pressButton('Settings');
-  return device;
-}
-
-async function pickBackup(device: FakeDevice, content: string | Uint8Array = BACKUP_TEXT) {
-  device.fileExchange.setPickedFile(content);
-  await pressButton('Restore from a backup');
-}
-
-async function restoreBackup(device: FakeDevice) {
-  await pickBackup(device);
-  await pressButton('Restore');
-  await pressButton('OK');
-}
 
 async function listTodayTitles() {
   await pressButton('Back');
@@ -69,7 +52,7 @@ describe('backup', () => {
   });
 
   test('shows the date of the last backup after a restart', async () => {
-    const device = await openSettings();
+    const device = await openSettings({ data: CURRENT_DATA });
     await pressButton(/^Back up to a file/);
 
     await restartApp(device, '2027-03-20 09:00');
@@ -79,7 +62,7 @@ describe('backup', () => {
   });
 
   test('a failed backup is reported and has no date', async () => {
-    const device = await openSettings();
+    const device = await openSettings({ data: CURRENT_DATA });
     jest.spyOn(device.fileExchange, 'saveFile').mockRejectedValue(new Error('The disk is full.'));
 
     await pressButton(/^Back up to a file/);
@@ -104,7 +87,7 @@ describe('backup', () => {
   });
 
   test('shows its progress before the work starts', async () => {
-    const device = await openSettings();
+    const device = await openSettings({ data: CURRENT_DATA });
 
     await act(async () =>
       fireEvent.press(screen.getByRole('button', { name: /^Back up to a file/ })),
@@ -116,7 +99,7 @@ describe('backup', () => {
   });
 
   test('closes its dialog before the share sheet opens', async () => {
-    const device = await openSettings();
+    const device = await openSettings({ data: CURRENT_DATA });
     jest.spyOn(device.fileExchange, 'saveFile').mockReturnValue(new Promise(() => {}));
 
     await pressButton(/^Back up to a file/);
@@ -125,7 +108,7 @@ describe('backup', () => {
   });
 
   test('ignores a second press while the share sheet opens', async () => {
-    const device = await openSettings();
+    const device = await openSettings({ data: CURRENT_DATA });
     jest.spyOn(device.fileExchange, 'saveFile').mockReturnValue(new Promise(() => {}));
     await pressButton(/^Back up to a file/);
 
@@ -135,7 +118,7 @@ describe('backup', () => {
   });
 
   test('the shared copy is deleted at the next launch', async () => {
-    const device = await openSettings();
+    const device = await openSettings({ data: CURRENT_DATA });
     await pressButton(/^Back up to a file/);
 
     await restartApp(device);
@@ -152,7 +135,7 @@ describe('restore', () => {
     'Focus sessions, 1',
     'History, 30 Dec 2026 – 17 Mar 2027',
   ])('the preview shows "%s"', async (name) => {
-    await pickBackup(await openSettings());
+    await pickBackup(await openSettings({ data: CURRENT_DATA }), BACKUP_TEXT);
 
     expect(screen.getByLabelText(name)).toBeOnTheScreen();
   });
@@ -160,13 +143,16 @@ describe('restore', () => {
   test('the preview names unreadable records and months', async () => {
     const damage = { skips: [{ date: 'never' }], unreadableMonths: ['2026-10'] };
 
-    await pickBackup(await openSettings(), JSON.stringify({ ...BACKUP_DOCUMENT, ...damage }));
+    await pickBackup(
+      await openSettings({ data: CURRENT_DATA }),
+      JSON.stringify({ ...BACKUP_DOCUMENT, ...damage }),
+    );
 
     expect(getActiveScope().getByRole('alert')).toHaveTextContent(/1 entry .* October 2026/);
   });
 
   test('cancelling the picker shows nothing', async () => {
-    await openSettings();
+    await openSettings({ data: CURRENT_DATA });
 
     await pressButton('Restore from a backup');
 
@@ -174,7 +160,7 @@ describe('restore', () => {
   });
 
   test('cancelling the preview keeps the current data', async () => {
-    await pickBackup(await openSettings());
+    await pickBackup(await openSettings({ data: CURRENT_DATA }), BACKUP_TEXT);
 
     await pressButton('Cancel');
 
@@ -182,14 +168,14 @@ describe('restore', () => {
   });
 
   test('confirming replaces the data', async () => {
-    await restoreBackup(await openSettings());
+    await restoreBackup(await openSettings({ data: CURRENT_DATA }), BACKUP_TEXT);
 
     expect(await listTodayTitles()).toEqual(['Yoga']);
   });
 
   test('a running restore cannot be closed', async () => {
-    const device = await openSettings();
-    await pickBackup(device);
+    const device = await openSettings({ data: CURRENT_DATA });
+    await pickBackup(device, BACKUP_TEXT);
     jest.spyOn(device.keyValueStore, 'setItem').mockReturnValue(new Promise(() => {}));
 
     await pressButton('Restore');
@@ -199,8 +185,8 @@ describe('restore', () => {
   });
 
   test('a failed write is reported and keeps the current data', async () => {
-    const device = await openSettings();
-    await pickBackup(device);
+    const device = await openSettings({ data: CURRENT_DATA });
+    await pickBackup(device, BACKUP_TEXT);
     device.keyValueStore.setFailure(({ method, key }) => method === 'setItem' && key === MAIN_KEY);
 
     await pressButton('Restore');
@@ -218,7 +204,7 @@ describe('restore', () => {
     ['a Loop export', buildLoopZip([{ name: 'Swim' }]), /Import from Loop/],
     ['a rescue file', '{"rawValues":{}}', /from the error screen/],
   ])('refuses %s with its cause and writes nothing', async (_kind, content, expectedCause) => {
-    const device = await openSettings();
+    const device = await openSettings({ data: CURRENT_DATA });
     const storedValues = new Map(device.keyValueStore.values);
 
     await pickBackup(device, content);
@@ -228,7 +214,7 @@ describe('restore', () => {
   });
 
   test('refuses an oversized file unread, and releases it', async () => {
-    const { fileExchange } = await openSettings();
+    const { fileExchange } = await openSettings({ data: CURRENT_DATA });
     const readBytes = jest.fn();
     fileExchange.setPickedFile('', { sizeBytes: MAX_FILE_BYTES + 1, readBytes });
 
@@ -240,7 +226,7 @@ describe('restore', () => {
   });
 
   test('reports a file that cannot be opened', async () => {
-    const { fileExchange } = await openSettings();
+    const { fileExchange } = await openSettings({ data: CURRENT_DATA });
     fileExchange.setPickedFile('', { readBytes: () => Promise.reject(new Error('Offline.')) });
 
     await pressButton('Restore from a backup');
@@ -251,20 +237,20 @@ describe('restore', () => {
 
 describe('replaced data', () => {
   test('is not offered before a restore', async () => {
-    await openSettings();
+    await openSettings({ data: CURRENT_DATA });
 
     expect(screen.queryByRole('button', { name: /^Bring back replaced data/ })).toBeNull();
   });
 
   test('shows the time of the restore', async () => {
-    await restoreBackup(await openSettings());
+    await restoreBackup(await openSettings({ data: CURRENT_DATA }), BACKUP_TEXT);
 
     expect(screen.getByText('As it was on Wed 17 Mar at 10:06')).toBeOnTheScreen();
   });
 
   test('comes back after a restart', async () => {
-    const device = await openSettings();
-    await restoreBackup(device);
+    const device = await openSettings({ data: CURRENT_DATA });
+    await restoreBackup(device, BACKUP_TEXT);
     await restartApp(device);
     await pressButton('Settings');
 

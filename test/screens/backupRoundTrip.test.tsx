@@ -10,6 +10,7 @@ import {
 } from '../factories';
 import type { FakeDevice } from '../fakes/fakeDevice';
 import { openTab, press, pressButton, renderApp, typeText } from '../renderApp';
+import { restoreBackup } from '../settingsScreen';
 
 const RUN = buildRepeatingTask({
   recurrence: buildRecurrence({ startDate: '2026-12-20' }),
@@ -71,11 +72,8 @@ test('export, delete all and restore gives the same states, streaks, charts and 
   await backUpAndDeleteAll();
   expect(await device.notifier.listPending()).toEqual([]);
 
-  device.fileExchange.setPickedFile(device.fileExchange.savedFiles[0].text);
   await pressButton('Settings');
-  await pressButton('Restore from a backup');
-  await pressButton('Restore');
-  await pressButton('OK');
+  await restoreBackup(device, device.fileExchange.savedFiles[0].text);
   await pressButton('Back');
 
   const restoredState = await captureAppState(device);

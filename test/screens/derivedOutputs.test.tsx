@@ -4,6 +4,7 @@ import { listDates } from '../../src/domain/dates/calendar';
 import { toDocument } from '../../src/storage/document';
 import { buildCompletions, buildData, buildRepeatingTask } from '../factories';
 import { openTab, openTask, press, pressButton, renderApp, runRowAction } from '../renderApp';
+import { restoreBackup } from '../settingsScreen';
 
 const RUN = buildRepeatingTask({ startTime: '18:00', reminderEnabled: true });
 const DATA = { tasks: [RUN], completions: buildCompletions(RUN, listDates('2027-03-13', 4)) };
@@ -76,12 +77,8 @@ describe('streaks, charts, reminders and the widget agree', () => {
     const device = await renderApp({
       data: { tasks: [{ ...RUN, id: 'other', title: 'Swim', startTime: '11:00' }] },
     });
-    device.fileExchange.setPickedFile(JSON.stringify(toDocument(buildData(DATA))));
-
     await pressButton('Settings');
-    await pressButton('Restore from a backup');
-    await pressButton('Restore');
-    await pressButton('OK');
+    await restoreBackup(device, JSON.stringify(toDocument(buildData(DATA))));
     await pressButton('Back');
 
     expect(await captureOutputs(device)).toEqual(INITIAL_OUTPUTS);

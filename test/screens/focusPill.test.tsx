@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { openFocusScreen } from '../focusScreen';
+import { openFocusScreen, PILL_NAME } from '../focusScreen';
 import { advanceTime, pressButton, renderApp } from '../renderApp';
 import { buildPausedTimer, buildRunningTimer } from '../timerFactories';
 
 const RUNNING = { data: { timerState: buildRunningTimer() } };
 const PAUSED = { data: { timerState: buildPausedTimer() } };
-const PILL_NAME = /^Open timer/;
 
 test('the pill is absent after Focus is closed without Start', async () => {
   await openFocusScreen();

@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { TimerState } from '../../src/domain/focus/timerState';
 import { buildRepeatingTask } from '../factories';
-import { listStoredSessions, openFocusScreen } from '../focusScreen';
+import { openFocusScreen, PILL_NAME } from '../focusScreen';
 import { advanceTime, press, pressButton, renderApp, runRowAction } from '../renderApp';
+import { readStoredDocument } from '../storedDocument';
 import { buildPausedTimer, buildRunningTimer } from '../timerFactories';
 
 const TASKS = ['Read', 'Write'].map((title) => buildRepeatingTask({ title }));
@@ -40,7 +41,9 @@ describe('Start focus', () => {
 
     await pressButton('Keep session');
 
-    expect(listStoredSessions(device)).toMatchObject([{ taskId: 'Read', actualSec: 600 }]);
+    expect(readStoredDocument(device).focusSessions).toMatchObject([
+      { taskId: 'Read', actualSec: 600 },
+    ]);
     expectTimer('Write', '25:00');
   });
 
@@ -49,7 +52,7 @@ describe('Start focus', () => {
 
     await pressButton('Discard session');
 
-    expect(listStoredSessions(device)).toEqual([]);
+    expect(readStoredDocument(device).focusSessions).toEqual([]);
     expectTimer('Write', '25:00');
   });
 
@@ -73,7 +76,7 @@ describe('Start focus', () => {
     await pressButton('Stop');
     await pressButton('Stop timer');
 
-    expect(screen.queryByRole('button', { name: /^Open timer/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: PILL_NAME })).toBeNull();
   });
 });
 

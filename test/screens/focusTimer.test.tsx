@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { listStoredSessions, openFocusScreen } from '../focusScreen';
+import { openFocusScreen, PILL_NAME } from '../focusScreen';
 import { advanceTime, pressButton, restartApp, resumeAppAt, setForeground } from '../renderApp';
+import { readStoredDocument } from '../storedDocument';
 import { buildPausedTimer, buildRunningTimer } from '../timerFactories';
 
 const RUNNING = { data: { timerState: buildRunningTimer() } };
 const PAUSED = { data: { timerState: buildPausedTimer() } };
-const PILL_NAME = /^Open timer/;
 
 describe('countdown', () => {
   test('waits for Start with the length from the settings', async () => {
@@ -102,7 +102,7 @@ describe('phase end', () => {
 
     const endedAt = '2027-03-17T10:25:00.000Z';
     expect(device.notifier.listDelivered()).toMatchObject([{ fireAt: endedAt }]);
-    expect(listStoredSessions(device)).toMatchObject([{ actualSec: 1500, endedAt }]);
+    expect(readStoredDocument(device).focusSessions).toMatchObject([{ actualSec: 1500, endedAt }]);
   });
 
   test('Skip shows the next phase without the finished state', async () => {
@@ -122,7 +122,7 @@ describe('stop', () => {
     await pressButton('Stop');
     await pressButton('Discard session');
 
-    expect(listStoredSessions(device)).toEqual([]);
+    expect(readStoredDocument(device).focusSessions).toEqual([]);
     expect(screen.queryByRole('button', { name: PILL_NAME })).toBeNull();
   });
 

@@ -20,6 +20,7 @@ import {
   renderApp,
   restartApp,
 } from '../renderApp';
+import { readStoredDocument } from '../storedDocument';
 
 const READ: HabitFixture = {
   name: 'Read',
@@ -157,7 +158,7 @@ test('a double press imports once', async () => {
   fireEvent.press(button);
   await advanceTime();
 
-  expect(JSON.parse(device.keyValueStore.values.get(MAIN_KEY)!).tasks).toHaveLength(1);
+  expect(readStoredDocument(device).tasks).toHaveLength(1);
 });
 
 test('a running import shows its progress', async () => {

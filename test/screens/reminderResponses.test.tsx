@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { NotificationResponse } from '../../src/services/notifier/notifier';
-import { MAIN_KEY } from '../../src/storage/storageKeys';
 import { createFakeDevice, type DeviceOptions, type FakeDevice } from '../fakes/fakeDevice';
-import { buildReminderTask, buildReminderTodo, buildTimerEndingAt } from '../reminderFactories';
+import { buildReminderTask, buildReminderTodo } from '../reminderFactories';
 import {
   advanceTime,
   launchApp,
@@ -15,6 +14,8 @@ import {
   resumeAppAt,
   typeText,
 } from '../renderApp';
+import { listStoredCompletionDates } from '../storedDocument';
+import { buildRunningTimer } from '../timerFactories';
 
 const REMINDER_ID = 'reminder:2027-03-03:Morning run';
 const OPTIONS = { now: '2027-03-03 08:00', data: { tasks: [buildReminderTask()] } };
@@ -32,11 +33,6 @@ async function sendResponse(
 ) {
   await act(async () => device.notifier.sendResponse({ notificationId, action }));
   await advanceTime();
-}
-
-function listStoredCompletionDates({ keyValueStore }: FakeDevice): string[] {
-  const { completions } = JSON.parse(keyValueStore.values.get(MAIN_KEY)!);
-  return completions.map(({ date }: { date: string }) => date);
 }
 
 function getHeading(name: string) {
@@ -85,7 +81,7 @@ describe('a tap', () => {
   });
 
   test('on a phase end opens Focus', async () => {
-    const timerState = buildTimerEndingAt('2027-03-03T08:20:00.000Z');
+    const timerState = buildRunningTimer({ endsAt: '2027-03-03T08:20:00.000Z' });
     const device = await renderAfterDelivery({ ...OPTIONS, data: { timerState } });
 
     await sendResponse(device, 'open', device.notifier.listDelivered()[0]?.id);

@@ -2,21 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { MAIN_KEY } from '../../src/storage/storageKeys';
-import type { DeviceOptions, FakeDevice } from '../fakes/fakeDevice';
+import type { DeviceOptions } from '../fakes/fakeDevice';
 import { buildReminderTask } from '../reminderFactories';
-import { getRow, press, pressButton, renderApp, restartApp, typeText } from '../renderApp';
+import { getRow, press, pressButton, restartApp, typeText } from '../renderApp';
+import { openSettings } from '../settingsScreen';
+import { readStoredDocument } from '../storedDocument';
 
 const REMINDER_DATA = { tasks: [buildReminderTask()] };
-
-async function openSettings(options?: DeviceOptions) {
-  const device = await renderApp(options);
-  await pressButton('Settings');
-  return device;
-}
-
-function readStoredSettings({ keyValueStore }: FakeDevice) {
-  return JSON.parse(keyValueStore.values.get(MAIN_KEY)!).settings;
-}
 
 describe.each([
   { label: 'Focus', name: 'focusMin', min: 5, max: 90 },
@@ -36,7 +28,7 @@ describe.each([
     await enterValue(max);
 
     expect(screen.getByRole('button', { name: new RegExp(`^${label}, ${max}`) })).toBeOnTheScreen();
-    expect(readStoredSettings(device)[name]).toBe(max);
+    expect(readStoredDocument(device).settings[name]).toBe(max);
   });
 
   test('refuses a value out of range', async () => {
@@ -57,7 +49,7 @@ test.each([
 
   await press('switch', label);
 
-  expect(readStoredSettings(device)).toMatchObject(expected);
+  expect(readStoredDocument(device).settings).toMatchObject(expected);
 });
 
 test('Vibration is offered on Android only', async () => {
@@ -94,7 +86,7 @@ test('the week start stores its weekday', async () => {
 
   await press('radio', 'Sunday');
 
-  expect(readStoredSettings(device).weekStart).toBe(0);
+  expect(readStoredDocument(device).settings.weekStart).toBe(0);
 });
 
 test('the theme also applies to the native window', async () => {

@@ -5,8 +5,6 @@ import { Text } from 'react-native';
 import { renderThemed } from '../../../test/renderThemed';
 import { MonthGrid } from './MonthGrid';
 
-jest.useFakeTimers();
-
 function renderMarch(overrides: Partial<ComponentProps<typeof MonthGrid>>) {
   renderThemed(
     <MonthGrid

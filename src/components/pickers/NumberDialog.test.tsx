@@ -3,8 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderThemed } from '../../../test/renderThemed';
 import { NumberDialog } from './NumberDialog';
 
-jest.useFakeTimers();
-
 function renderNumberDialog(initialValue: number) {
   const onSelect = jest.fn();
   renderThemed(

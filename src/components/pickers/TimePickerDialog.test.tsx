@@ -4,8 +4,6 @@ import { renderThemed } from '../../../test/renderThemed';
 import { TimePickerDialog } from './TimePickerDialog';
 import { WHEEL_ROW_HEIGHT } from './WheelColumn';
 
-jest.useFakeTimers();
-
 function renderTimePicker(initialValue: string, use24h: boolean) {
   const onSelect = jest.fn();
   renderThemed(

@@ -10,8 +10,8 @@ import {
   buildHourlyTasks,
   buildReminderTask,
   buildReminderTodo,
-  buildTimerEndingAt,
 } from '../../../test/reminderFactories';
+import { buildRunningTimer } from '../../../test/timerFactories';
 import * as zonedTime from '../dates/zonedTime';
 import { isAwaitingDelivery, planNotifications } from './notificationPlan';
 
@@ -143,7 +143,7 @@ describe('planNotifications', () => {
   });
 
   test('the phase end has a slot even if 60 reminders come before it', () => {
-    const timerState = buildTimerEndingAt('2027-03-03T09:15:00.000Z');
+    const timerState = buildRunningTimer({ endsAt: '2027-03-03T09:15:00.000Z' });
     const tasks = Array.from({ length: 60 }, (_, index) =>
       buildReminderTodo('2027-03-03', { title: `To-do ${index}` }),
     );

@@ -1,15 +1,12 @@
 import { buildData, buildNow } from '../../../test/factories';
-import {
-  buildHourlyTasks,
-  buildReminderTodo,
-  buildTimerEndingAt,
-} from '../../../test/reminderFactories';
+import { buildHourlyTasks, buildReminderTodo } from '../../../test/reminderFactories';
+import { buildRunningTimer } from '../../../test/timerFactories';
 import { getReminderCoverage } from './reminderCoverage';
 
 const NOW = buildNow('2027-03-03 08:00');
 
 test('a running timer is not a reminder', () => {
-  const data = buildData({ timerState: buildTimerEndingAt('2027-03-03T08:25:00.000Z') });
+  const data = buildData({ timerState: buildRunningTimer({ endsAt: '2027-03-03T08:25:00.000Z' }) });
 
   expect(getReminderCoverage(data, NOW)).toEqual({ kind: 'noReminders' });
 });

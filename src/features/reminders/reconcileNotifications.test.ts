@@ -3,13 +3,13 @@ import {
   buildHourlyTasks,
   buildReminderTask,
   buildReminderTodo,
-  buildTimerEndingAt,
 } from '../../../test/reminderFactories';
 import {
   flushSubscribers,
   resumeAfter,
   startWithoutScreens,
 } from '../../../test/startWithoutScreens';
+import { buildRunningTimer } from '../../../test/timerFactories';
 import {
   pauseFocusTimer,
   runFocusTimer,
@@ -21,7 +21,7 @@ import { setCompletion, setTaskPaused } from '../../store/actions/taskActions';
 import type { AppContext } from '../../store/appContext';
 
 const TASK = buildReminderTask();
-const RUNNING_TIMER = buildTimerEndingAt('2027-03-03T08:20:00.000Z');
+const RUNNING_TIMER = buildRunningTimer({ endsAt: '2027-03-03T08:20:00.000Z' });
 
 function createDevice(data: DeviceOptions['data'] = { tasks: [TASK] }) {
   const device = createFakeDevice({ now: '2027-03-03 08:00', data });

@@ -12,14 +12,14 @@ import {
 } from '../../../test/factories';
 import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import { ignoreProgress } from '../../../test/loopFixtures';
+import { launchStore, listKeys } from '../../../test/storageHelpers';
 import { addDays, listDates } from '../../domain/dates/calendar';
 import { RECURRENCE_MODES, TASK_COLORS } from '../../domain/tasks/task';
 import { BackupError } from '../../storage/backupFile';
 import { toDocument } from '../../storage/document';
 import { SEGMENT_KEY_PREFIX } from '../../storage/storageKeys';
-import { type AppContext, createAppContext } from '../appContext';
+import type { AppContext } from '../appContext';
 import { exportBackup, readBackup } from './backupActions';
-import { loadStoredData } from './loadActions';
 import { deleteAllData, restoreDocument } from './replaceActions';
 import { saveChanges } from './saveActions';
 
@@ -67,17 +67,16 @@ const dataArbitrary: fc.Arbitrary<DataOptions> = fc
     };
   });
 
-async function launchApp(device: FakeDevice) {
-  const context = createAppContext(device);
-  await loadStoredData(context);
+async function launchAndSave(device: FakeDevice) {
+  const context = await launchStore(device);
   await saveChanges(context);
   return context;
 }
 
 /** Exports from a new launch, in which old months are still in their segments. */
 async function exportAfterLaunch(device: FakeDevice) {
-  await launchApp(device);
-  await exportBackup(await launchApp(device), ignoreProgress);
+  await launchAndSave(device);
+  await exportBackup(await launchAndSave(device), ignoreProgress);
   return device.fileExchange.savedFiles.at(-1)!.text;
 }
 
@@ -87,7 +86,7 @@ async function pickAndReadBackup(context: AppContext, device: FakeDevice, text: 
 }
 
 async function deleteAllAndRestore(device: FakeDevice, text: string) {
-  const context = await launchApp(device);
+  const context = await launchAndSave(device);
   await deleteAllData(context);
   await restoreDocument(context, await pickAndReadBackup(context, device, text));
 }
@@ -117,15 +116,14 @@ test('ten years of history survive export, delete all and restore', async () => 
 
   await deleteAllAndRestore(device, text);
 
-  const keys = [...device.keyValueStore.values.keys()];
-  expect(keys.filter((key) => key.startsWith(SEGMENT_KEY_PREFIX))).toHaveLength(119);
+  expect(listKeys(device, SEGMENT_KEY_PREFIX)).toHaveLength(119);
   expect(JSON.parse(await exportAfterLaunch(device)).completions).toHaveLength(36_500);
 });
 
 test('a truncated backup is refused and changes neither the state nor storage', async () => {
   const device = createFakeDevice({ data: { tasks: [buildRepeatingTask({ title: 'Café 🏃' })] } });
   const text = await exportAfterLaunch(device);
-  const context = await launchApp(device);
+  const context = await launchAndSave(device);
   const state = context.store.getState();
   const storedValues = new Map(device.keyValueStore.values);
 

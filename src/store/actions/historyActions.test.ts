@@ -6,8 +6,8 @@ import {
   launchWithHistory,
   listCompletionDates,
   listKeys,
-  listStoredCompletionDates,
   listWrittenKeys,
+  loadCompletionDates,
   ROUTINE,
 } from '../../../test/storageHelpers';
 import { listUnreadableMonths } from '../../storage/manifest';
@@ -58,7 +58,7 @@ test('a change made during a load is kept and saved', async () => {
   await loadHistory(context);
   await saveChanges(context);
 
-  expect(await listStoredCompletionDates(device)).toEqual([...HISTORY_DATES, '2027-03-17']);
+  expect(await loadCompletionDates(device)).toEqual([...HISTORY_DATES, '2027-03-17']);
 });
 
 test('a change to a month that is not loaded keeps its stored records', async () => {
@@ -68,7 +68,7 @@ test('a change to a month that is not loaded keeps its stored records', async ()
   setCompletion(context, ROUTINE.id, '2026-12-09', true);
   await saveChanges(context);
 
-  expect(await listStoredCompletionDates(device)).toEqual(['2026-12-09', ...HISTORY_DATES]);
+  expect(await loadCompletionDates(device)).toEqual(['2026-12-09', ...HISTORY_DATES]);
 });
 
 test('an invalid record of a segment is retained beside its valid ones', async () => {
@@ -80,7 +80,7 @@ test('an invalid record of a segment is retained beside its valid ones', async (
   await saveChanges(await launchWithHistory(device));
 
   expect(JSON.parse(values.get(MAIN_KEY)!).skips).toEqual([{ date: 'never' }]);
-  expect(await listStoredCompletionDates(device)).toEqual(HISTORY_DATES);
+  expect(await loadCompletionDates(device)).toEqual(HISTORY_DATES);
 });
 
 describe('an unreadable segment', () => {
@@ -108,7 +108,7 @@ describe('an unreadable segment', () => {
     await saveChanges(context);
     recover();
 
-    expect(await listStoredCompletionDates(device)).toEqual(['2026-12-09', ...HISTORY_DATES]);
+    expect(await loadCompletionDates(device)).toEqual(['2026-12-09', ...HISTORY_DATES]);
   });
 
   test('does not bring back a completion that was unchecked after it recovered', async () => {
@@ -121,7 +121,7 @@ describe('an unreadable segment', () => {
     setCompletion(context, ROUTINE.id, '2026-12-10', false);
     await saveChanges(context);
 
-    expect(await listStoredCompletionDates(device)).not.toContain('2026-12-10');
+    expect(await loadCompletionDates(device)).not.toContain('2026-12-10');
   });
 
   test('loses the completions of a deleted task if it has recovered by then', async () => {
@@ -131,7 +131,7 @@ describe('an unreadable segment', () => {
     await deleteTask(context, ROUTINE.id);
     await saveChanges(context);
 
-    expect(await listStoredCompletionDates(device)).toEqual([]);
+    expect(await loadCompletionDates(device)).toEqual([]);
   });
 
   test('keeps its records through a deletion and its undo', async () => {
@@ -143,6 +143,6 @@ describe('an unreadable segment', () => {
     await saveChanges(context);
     recover();
 
-    expect(await listStoredCompletionDates(device)).toEqual(HISTORY_DATES);
+    expect(await loadCompletionDates(device)).toEqual(HISTORY_DATES);
   });
 });

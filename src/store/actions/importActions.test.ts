@@ -3,14 +3,12 @@ import * as fc from 'fast-check';
 import { buildRepeatingTask } from '../../../test/factories';
 import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import { buildLoopZip, buildRows, ignoreProgress } from '../../../test/loopFixtures';
+import { launchStore, loadCompletionDates } from '../../../test/storageHelpers';
 import { listDates } from '../../domain/dates/calendar';
-import { concatRecords, listMonthRecords } from '../../domain/history/history';
 import { LoopImportError } from '../../domain/loopImport/loopImportError';
 import { MAIN_KEY } from '../../storage/storageKeys';
-import { type AppContext, createAppContext } from '../appContext';
-import { loadHistory } from './historyActions';
+import type { AppContext } from '../appContext';
 import { importHabits, reviewLoopExport } from './importActions';
-import { loadStoredData } from './loadActions';
 import { saveChanges } from './saveActions';
 import { setCompletion } from './taskActions';
 
@@ -19,44 +17,31 @@ const ARCHIVE = buildLoopZip([
   { name: 'Read', rows: buildRows('YES_MANUAL', ['2026-11-05', '2027-03-01']) },
 ]);
 
-async function launchApp(device: FakeDevice) {
-  const context = createAppContext(device);
-  await loadStoredData(context);
-  return context;
-}
-
 async function reviewArchive(context: AppContext, device: FakeDevice, archive = ARCHIVE) {
   device.fileExchange.setPickedFile(archive);
   return reviewLoopExport(context, (await device.fileExchange.pickFile())!, ignoreProgress);
 }
 
-async function listStoredCompletionDates(device: FakeDevice) {
-  const context = await launchApp(device);
-  await loadHistory(context);
-  const { completions } = concatRecords(listMonthRecords(context.store.getState().data.history));
-  return completions.map((completion) => completion.date).sort();
-}
-
 test('reviewLoopExport releases the picked file', async () => {
   const device = createFakeDevice();
 
-  await reviewArchive(await launchApp(device), device);
+  await reviewArchive(await launchStore(device), device);
 
   expect(device.fileExchange.hasPickedCopy).toBe(false);
 });
 
 test('importHabits has stored everything when it resolves', async () => {
   const device = createFakeDevice();
-  const context = await launchApp(device);
+  const context = await launchStore(device);
 
   await importHabits(context, (await reviewArchive(context, device)).plans, ignoreProgress);
 
-  expect(await listStoredCompletionDates(device)).toEqual(['2026-11-05', '2027-03-01']);
+  expect(await loadCompletionDates(device)).toEqual(['2026-11-05', '2027-03-01']);
 });
 
 test('importHabits changes neither the data nor storage if the last write fails', async () => {
   const device = createFakeDevice({ data: { tasks: [RUN] } });
-  const context = await launchApp(device);
+  const context = await launchStore(device);
   const { plans } = await reviewArchive(context, device);
   const storedValues = new Map(device.keyValueStore.values);
   device.keyValueStore.setFailure(({ method, key }) => method === 'setItem' && key === MAIN_KEY);
@@ -69,7 +54,7 @@ test('importHabits changes neither the data nor storage if the last write fails'
 
 test('importHabits keeps a completion that arrives during its write', async () => {
   const device = createFakeDevice({ data: { tasks: [RUN] } });
-  const context = await launchApp(device);
+  const context = await launchStore(device);
   const { plans } = await reviewArchive(context, device);
   const { setItem } = device.keyValueStore;
   jest.spyOn(device.keyValueStore, 'setItem').mockImplementationOnce((key, value) => {
@@ -80,30 +65,26 @@ test('importHabits keeps a completion that arrives during its write', async () =
   await importHabits(context, plans, ignoreProgress);
   await saveChanges(context);
 
-  expect(await listStoredCompletionDates(device)).toEqual([
-    '2026-11-05',
-    '2027-03-01',
-    '2027-03-17',
-  ]);
+  expect(await loadCompletionDates(device)).toEqual(['2026-11-05', '2027-03-01', '2027-03-17']);
 });
 
 test('importHabits stores 30 habits over ten years, and reports progress for each', async () => {
   const rows = buildRows('YES_MANUAL', listDates('2017-03-20', 3650));
   const habits = Array.from({ length: 30 }, (_, index) => ({ name: `Habit ${index}`, rows }));
   const device = createFakeDevice();
-  const context = await launchApp(device);
+  const context = await launchStore(device);
   const { plans } = await reviewArchive(context, device, buildLoopZip(habits));
   const reportProgress = jest.fn(ignoreProgress);
 
   await importHabits(context, plans, reportProgress);
 
   expect(reportProgress.mock.calls.length).toBeGreaterThanOrEqual(30);
-  expect(await listStoredCompletionDates(device)).toHaveLength(109_500);
+  expect(await loadCompletionDates(device)).toHaveLength(109_500);
 });
 
 test('a truncated export is refused and changes neither the state nor storage', async () => {
   const device = createFakeDevice({ data: { tasks: [RUN] } });
-  const context = await launchApp(device);
+  const context = await launchStore(device);
   const state = context.store.getState();
   const storedValues = new Map(device.keyValueStore.values);
 

@@ -7,7 +7,7 @@ import {
   launchStore,
   listKeys,
   listSegmentMonths,
-  listStoredCompletionDates,
+  loadCompletionDates,
   ROUTINE,
   runStorageSync,
 } from '../../../test/storageHelpers';
@@ -52,7 +52,7 @@ describe('a restore', () => {
 
     expect(listSegmentMonths(device)).toEqual(['2026-10']);
     expect(listKeys(device, REPLACED_COPY_KEY_PREFIX)).toEqual([]);
-    expect(await listStoredCompletionDates(device)).toEqual(BACKUP_DATES);
+    expect(await loadCompletionDates(device)).toEqual(BACKUP_DATES);
   });
 
   test('can be reversed on a later day, unsaved changes included', async () => {
@@ -65,7 +65,7 @@ describe('a restore', () => {
 
     await restoreReplacedData(laterContext);
 
-    expect(await listStoredCompletionDates(device)).toEqual([...HISTORY_DATES, '2027-03-17']);
+    expect(await loadCompletionDates(device)).toEqual([...HISTORY_DATES, '2027-03-17']);
   });
 
   test('that was reversed can be applied again', async () => {
@@ -75,7 +75,7 @@ describe('a restore', () => {
 
     await restoreReplacedData(context);
 
-    expect(await listStoredCompletionDates(device)).toEqual(BACKUP_DATES);
+    expect(await loadCompletionDates(device)).toEqual(BACKUP_DATES);
   });
 
   test('removes the copy of the previous restore', async () => {
@@ -93,7 +93,7 @@ describe('a restore', () => {
 
     await expect(restoreDocument(context, BACKUP)).rejects.toThrow('Injected failure');
 
-    expect(await listStoredCompletionDates(device)).toEqual(HISTORY_DATES);
+    expect(await loadCompletionDates(device)).toEqual(HISTORY_DATES);
     expect(listSegmentMonths(device)).toEqual(['2026-12', '2027-01']);
   });
 
@@ -106,7 +106,7 @@ describe('a restore', () => {
     );
 
     await expect(restore).rejects.toThrow('Injected failure');
-    expect(await listStoredCompletionDates(device)).toEqual([...HISTORY_DATES, '2027-03-17']);
+    expect(await loadCompletionDates(device)).toEqual([...HISTORY_DATES, '2027-03-17']);
   });
 
   test('is not overwritten by the save of a change that was made while it ran', async () => {
@@ -118,7 +118,7 @@ describe('a restore', () => {
     });
     await runStorageSync(context);
 
-    expect(await listStoredCompletionDates(device)).toEqual(BACKUP_DATES);
+    expect(await loadCompletionDates(device)).toEqual(BACKUP_DATES);
   });
 
   test('is refused while the current changes cannot be saved', async () => {
@@ -143,7 +143,7 @@ describe('the last good copy', () => {
 
     await restoreCopy(context, copy);
 
-    expect(await listStoredCompletionDates(device)).toEqual(HISTORY_DATES);
+    expect(await loadCompletionDates(device)).toEqual(HISTORY_DATES);
   });
 
   test('changes no key if its restore fails', async () => {

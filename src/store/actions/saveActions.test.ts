@@ -9,8 +9,8 @@ import {
   launchWithHistory,
   listKeys,
   listSegmentMonths,
-  listStoredCompletionDates,
   listWrittenKeys,
+  loadCompletionDates,
   ROUTINE,
   runStorageSync,
 } from '../../../test/storageHelpers';
@@ -51,7 +51,7 @@ describe('segments', () => {
       expect.stringMatching(/^dayrung:segment:2027-02:/),
       MAIN_KEY,
     ]);
-    expect(await listStoredCompletionDates(device)).toEqual(HISTORY_DATES);
+    expect(await loadCompletionDates(device)).toEqual(HISTORY_DATES);
   });
 
   test('a to-do is archived in the later of the months of its date and completion', async () => {
@@ -125,7 +125,7 @@ test('a change made during a write is stored by the next save', async () => {
 
   await Promise.all([saveChanges(context), saveChanges(context)]);
 
-  expect(await listStoredCompletionDates(device)).toEqual(['2027-03-16', '2027-03-17']);
+  expect(await loadCompletionDates(device)).toEqual(['2027-03-16', '2027-03-17']);
 });
 
 describe('a failed write', () => {
@@ -145,7 +145,7 @@ describe('a failed write', () => {
     const { context, device } = await failSave();
 
     expect(context.store.getState().hasSaveFailed).toBe(true);
-    expect(await listStoredCompletionDates(device)).toEqual(HISTORY_DATES);
+    expect(await loadCompletionDates(device)).toEqual(HISTORY_DATES);
   });
 
   test('is stored together with the next change', async () => {
@@ -156,7 +156,7 @@ describe('a failed write', () => {
     await saveChanges(context);
 
     expect(context.store.getState().hasSaveFailed).toBe(false);
-    expect(await listStoredCompletionDates(device)).toEqual(
+    expect(await loadCompletionDates(device)).toEqual(
       expect.arrayContaining(['2026-12-11', '2027-03-17']),
     );
   });
@@ -174,7 +174,7 @@ describe('a failed write', () => {
 
     await context.runStorageJob((storage) => cleanUpStorage(context, storage));
 
-    expect(await listStoredCompletionDates(device)).toContain('2026-12-11');
+    expect(await loadCompletionDates(device)).toContain('2026-12-11');
   });
 });
 

@@ -11,8 +11,8 @@ import {
   launchStore,
   listCompletionDates,
   listSegmentMonths,
-  listStoredCompletionDates,
   listWrittenKeys,
+  loadCompletionDates,
   ROUTINE,
   runStorageSync,
 } from '../../../test/storageHelpers';
@@ -44,7 +44,7 @@ test('the first change is stored without a delay', async () => {
 
   await completeDates(context, ['2027-03-17']);
 
-  expect(await listStoredCompletionDates(device)).toEqual(['2027-03-17']);
+  expect(await loadCompletionDates(device)).toEqual(['2027-03-17']);
 });
 
 test('a burst of changes takes two writes', async () => {
@@ -54,7 +54,7 @@ test('a burst of changes takes two writes', async () => {
   await flushSubscribers();
 
   expect(listWrittenKeys(device)).toEqual([MAIN_KEY, MAIN_KEY]);
-  expect(await listStoredCompletionDates(device)).toHaveLength(17);
+  expect(await loadCompletionDates(device)).toHaveLength(17);
 });
 
 test('a debounced change is stored when the app leaves the foreground', async () => {
@@ -64,7 +64,7 @@ test('a debounced change is stored when the app leaves the foreground', async ()
   device.setForeground(false);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(await listStoredCompletionDates(device)).toEqual(['2027-03-16', '2027-03-17']);
+  expect(await loadCompletionDates(device)).toEqual(['2027-03-16', '2027-03-17']);
 });
 
 test('changes in the background are stored without a timer', async () => {
@@ -73,7 +73,7 @@ test('changes in the background are stored without a timer', async () => {
 
   await completeDates(context, ['2027-03-16', '2027-03-17']);
 
-  expect(await listStoredCompletionDates(device)).toEqual(['2027-03-16', '2027-03-17']);
+  expect(await loadCompletionDates(device)).toEqual(['2027-03-16', '2027-03-17']);
   expect(jest.getTimerCount()).toBe(0);
 });
 
@@ -109,7 +109,7 @@ test('a failed save is retried when the app leaves the foreground', async () => 
   device.setForeground(false);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(await listStoredCompletionDates(device)).toEqual(['2027-03-17']);
+  expect(await loadCompletionDates(device)).toEqual(['2027-03-17']);
 });
 
 test('launch and a completion today touch no segment', async () => {
@@ -180,7 +180,7 @@ describe('a wrong clock', () => {
     setCompletion(context, ROUTINE.id, '2027-03-10', false);
     await flushSubscribers();
 
-    expect(await listStoredCompletionDates(device)).not.toContain('2027-03-10');
+    expect(await loadCompletionDates(device)).not.toContain('2027-03-10');
   });
 
   test('in the past does not move the segments into the main key', async () => {
@@ -191,6 +191,6 @@ describe('a wrong clock', () => {
     await completeDates(context, ['2001-01-01']);
 
     expect(device.keyValueStore.values.get(MAIN_KEY)).not.toContain('2026-12-10');
-    expect(await listStoredCompletionDates(device)).toEqual(['2001-01-01', ...HISTORY_DATES]);
+    expect(await loadCompletionDates(device)).toEqual(['2001-01-01', ...HISTORY_DATES]);
   });
 });

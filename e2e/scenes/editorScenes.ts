@@ -34,6 +34,15 @@ export const EDITOR_SCENES: Scene[] = [
     expectedText: 'Monthly on the 17th',
   },
   {
+    name: 'editor-saved-to-another-list',
+    async steps(page) {
+      await addRoutine(page, 'Weekdays');
+      await page.getByRole('checkbox', { name: 'Saturday' }).click();
+      await clickButton(page, 'Save');
+    },
+    expectedText: 'Added to Repeating',
+  },
+  {
     name: 'editor-one-time',
     async steps(page) {
       await denyPermission(page);

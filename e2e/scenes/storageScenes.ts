@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { MAIN_KEY } from '../../src/storage/storageKeys';
-import { clickButton, waitForPreview } from '../previewPage';
+import { MAIN_KEY, SEGMENT_KEY_PREFIX } from '../../src/storage/storageKeys';
+import { clickButton, openTab, waitForPreview } from '../previewPage';
 import { DAMAGED_DOCUMENT, EMPTY_DOCUMENT } from './documents';
-import { clickButtons, type Scene } from './scene';
+import { clickButtons, openTask, type Scene } from './scene';
 
 const TRUNCATED_JSON = '{"tasks": [';
 const LOAD_FAILURE_LOG = /Loading the document failed/;
@@ -14,6 +14,22 @@ async function relaunchWithMainValue(page: Page, value: string) {
   await page.addInitScript(([key, text]) => localStorage.setItem(key, text), [MAIN_KEY, value]);
   await page.reload();
   await waitForPreview(page);
+}
+
+/** Relaunches, so that no segment is loaded, and then makes each segment read return `value`, or stay 'pending'. */
+async function relaunchWithSegmentValue(page: Page, value: string) {
+  await page.reload();
+  await waitForPreview(page);
+  await page.evaluate(
+    ([prefix, segmentValue]) => {
+      const { getItem } = Storage.prototype;
+      // AsyncStorage resolves with whatever `getItem` returns, a promise included.
+      const result = segmentValue === 'pending' ? new Promise(() => undefined) : segmentValue;
+      Storage.prototype.getItem = (key) =>
+        key.startsWith(prefix) ? result : getItem.call(localStorage, key);
+    },
+    [SEGMENT_KEY_PREFIX, value],
+  );
 }
 
 function makeWritesFail(page: Page) {
@@ -47,6 +63,48 @@ export const STORAGE_SCENES: Scene[] = [
     },
     expectedText: 'Changes not saved',
     expectedLog: SAVE_FAILURE_LOG,
+  },
+  {
+    name: 'storage-loading-detail',
+    async steps(page) {
+      await relaunchWithSegmentValue(page, 'pending');
+      await openTask(page, 'Deep work');
+    },
+    expectedText: 'Loading your history',
+  },
+  {
+    name: 'storage-loading-progress',
+    async steps(page) {
+      await relaunchWithSegmentValue(page, 'pending');
+      await openTab(page, 'Progress');
+      await page.getByRole('radio', { name: '12 weeks' }).click();
+    },
+    expectedText: 'Loading your history',
+  },
+  {
+    name: 'storage-incomplete-backup',
+    async steps(page) {
+      await relaunchWithSegmentValue(page, TRUNCATED_JSON);
+      await clickButtons(page, 'Settings', /^Back up to a file/);
+    },
+    expectedText: 'Part of your history is missing',
+    expectedLog: /Reading segment .* failed/,
+  },
+  {
+    name: 'render-error',
+    async steps(page) {
+      await page.evaluate(() => {
+        // The editor trims its title while it renders.
+        const { trim } = String.prototype;
+        String.prototype.trim = function trimOrThrow() {
+          if (String(this) === 'Meditate') throw new Error('Injected render failure.');
+          return trim.call(this);
+        };
+      });
+      await clickButtons(page, /^Meditate,/, 'Edit');
+    },
+    expectedText: 'Something went wrong',
+    expectedLog: /Injected render failure/,
   },
   {
     name: 'storage-error',

@@ -69,8 +69,9 @@ export const STORAGE_SCENES: Scene[] = [
     async steps(page) {
       await relaunchWithSegmentValue(page, 'pending');
       await openTask(page, 'Deep work');
+      await page.getByRole('progressbar', { name: 'Loading your history' }).waitFor();
     },
-    expectedText: 'Loading your history',
+    expectedText: 'Last 14 days',
   },
   {
     name: 'storage-loading-progress',

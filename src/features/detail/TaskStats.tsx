@@ -1,6 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { StatRow } from '../../components/StatRow';
 import { StatTile } from '../../components/StatTile';
@@ -10,7 +11,8 @@ import type { Task } from '../../domain/tasks/task';
 import { ALL_MONTHS } from '../../store/actions/historyActions';
 import { useAppState, useToday } from '../../store/hooks';
 import { useIsHistoryLoaded } from '../../store/useIsHistoryLoaded';
-import { HistoryProgress } from '../storage/HistoryProgress';
+import { SPACING } from '../../theme/tokens';
+import { HistoryProgressBar } from '../storage/HistoryProgress';
 
 /** The figures need the whole history. Until it is loaded they show a dash, never a partial value. */
 export function TaskStats({ task }: { task: Task }): ReactElement {
@@ -31,7 +33,7 @@ export function TaskStats({ task }: { task: Task }): ReactElement {
   }
 
   return (
-    <>
+    <View>
       <StatRow>
         {task.kind === 'repeating' ? (
           <>
@@ -48,7 +50,16 @@ export function TaskStats({ task }: { task: Task }): ReactElement {
         )}
         <StatTile label={t('focusMinutes')} value={formatCount(focusMinutes)} />
       </StatRow>
-      {!isLoaded && <HistoryProgress />}
-    </>
+      {!isLoaded && (
+        <View style={styles.progress}>
+          <HistoryProgressBar />
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The bar lies in the gap under the tiles, so that nothing moves when the load ends.
+  progress: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: -SPACING.sm },
+});

@@ -18,7 +18,10 @@ export async function startWithoutScreens(device: FakeDevice) {
 }
 
 /** Applies `changeDevice` while the app is in the background, then returns to the app. */
-export async function resumeAfter(device: FakeDevice, changeDevice: () => void): Promise<void> {
+export async function resumeAfterChange(
+  device: FakeDevice,
+  changeDevice: () => void,
+): Promise<void> {
   device.setForeground(false);
   await flushSubscribers();
   changeDevice();

@@ -114,7 +114,7 @@ const SCENARIOS: Scenario[] = [
     run: (context, _device, backup) => restoreBackup(context, backup),
   },
   {
-    name: 'bringing the replaced data back',
+    name: 'a restore of the replaced data',
     prepare: restoreBackup,
     run: (context) => restoreCopy(context, context.store.getState().manifest.replacedCopy!),
   },
@@ -141,7 +141,7 @@ function serializeState({ store }: AppContext): string {
     .join('\n');
 }
 
-/** Launches on a copy of `values`, and expects the data and the last good copy to be whole. */
+/** Launches on a copy of `values`, and expects the data and the last good copy to be undamaged. */
 async function loadState(values: Values): Promise<string> {
   const context = await launchWithHistory(createDevice(values));
   expect(context.store.getState().loadStatus).toBe('ready');
@@ -212,19 +212,19 @@ async function checkScenario(scenario: Scenario, seed: number): Promise<number> 
 
       // The process is killed at the fault, or while it handles the fault.
       for (const values of result.snapshots) {
-        const isWhole = [oldState, newState].includes(await loadState(values));
-        expect({ ...fault, isWhole }).toEqual({ ...fault, isWhole: true });
+        const isConsistent = [oldState, newState].includes(await loadState(values));
+        expect({ ...fault, isConsistent }).toEqual({ ...fault, isConsistent: true });
       }
 
       // The process survives the fault, and later saves and cleans up.
       await loadHistory(context);
-      const isShownWhole = [oldState, newState].includes(serializeState(context));
+      const isMemoryConsistent = [oldState, newState].includes(serializeState(context));
       updateSettings(context, { focusMin: 50 });
       await runStorageSync(context);
       const isStored = (await loadState(device.keyValueStore.values)) === serializeState(context);
-      expect({ ...fault, isShownWhole, isStored }).toEqual({
+      expect({ ...fault, isMemoryConsistent, isStored }).toEqual({
         ...fault,
-        isShownWhole: true,
+        isMemoryConsistent: true,
         isStored: true,
       });
     }

@@ -8,7 +8,7 @@ async function leaveAppWithReminder(alarm: boolean) {
   return device;
 }
 
-test('a reminder 10 min before 09:00 has not arrived at 08:49', async () => {
+test('check 5: a reminder 10 min before 09:00 has not arrived at 08:49', async () => {
   const { notifier } = await leaveAppWithReminder(false);
 
   await advanceTime(49 * 60_000);
@@ -16,12 +16,15 @@ test('a reminder 10 min before 09:00 has not arrived at 08:49', async () => {
   expect(notifier.listDelivered()).toEqual([]);
 });
 
-test.each([true, false])('it arrives at 08:50, with alarm %s as set on the task', async (alarm) => {
-  const { notifier } = await leaveAppWithReminder(alarm);
+test.each([true, false])(
+  'check 5: the reminder arrives at 08:50, with alarm %s as set on the task',
+  async (alarm) => {
+    const { notifier } = await leaveAppWithReminder(alarm);
 
-  await advanceTime(50 * 60_000);
+    await advanceTime(50 * 60_000);
 
-  expect(notifier.listDelivered()).toMatchObject([
-    { title: 'Morning run', fireAt: '2027-03-17T08:50:00.000Z', alarm },
-  ]);
-});
+    expect(notifier.listDelivered()).toMatchObject([
+      { title: 'Morning run', fireAt: '2027-03-17T08:50:00.000Z', alarm },
+    ]);
+  },
+);

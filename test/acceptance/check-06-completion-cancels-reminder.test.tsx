@@ -1,7 +1,7 @@
 import { buildReminderTask } from '../reminderFactories';
 import { press, renderApp } from '../renderApp';
 
-test("a task completed at 08:30 has no reminder at 08:50, but keeps the next day's", async () => {
+test("check 6: a task completed at 08:30 has no reminder at 08:50, but keeps the next day's", async () => {
   const device = await renderApp({
     now: '2027-03-17 08:30',
     data: { tasks: [buildReminderTask()] },

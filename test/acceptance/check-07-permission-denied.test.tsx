@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getRow, press, pressButton, renderApp, typeText } from '../renderApp';
 
-test('with the permission denied, a task with a reminder saves and Today shows the banner', async () => {
+test('check 7: with the permission denied, a task with a reminder saves and Today shows the banner', async () => {
   await renderApp({ permissionStatus: 'denied' });
   await pressButton('Add task');
   typeText('Title', 'Stretch');

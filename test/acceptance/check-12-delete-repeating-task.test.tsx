@@ -21,17 +21,20 @@ async function deleteMorningRun() {
   await pressButton('Delete');
 }
 
-test.each(['Repeating', 'Today'] as const)('a deleted task disappears from %s', async (tab) => {
-  await renderWithHistory();
+test.each(['Repeating', 'Today'] as const)(
+  'check 12: a deleted task disappears from %s',
+  async (tab) => {
+    await renderWithHistory();
 
-  await deleteMorningRun();
-  await openTab(tab);
+    await deleteMorningRun();
+    await openTab(tab);
 
-  expect(queryRow('Morning run')).toBeNull();
-  expect(queryRow('Read')).toBeOnTheScreen();
-});
+    expect(queryRow('Morning run')).toBeNull();
+    expect(queryRow('Read')).toBeOnTheScreen();
+  },
+);
 
-test('a deleted task disappears from the chart and the streaks', async () => {
+test('check 12: a deleted task disappears from the chart and the streaks', async () => {
   await renderWithHistory();
   await openTab('Progress');
   expect(screen.getByLabelText('Tue 16 Mar: 50%')).toBeOnTheScreen();
@@ -44,7 +47,7 @@ test('a deleted task disappears from the chart and the streaks', async () => {
   expect(screen.queryByLabelText(/^Morning run, current streak/)).toBeNull();
 });
 
-test('deleting a task cancels its pending reminders', async () => {
+test('check 12: deleting a task cancels its pending reminders', async () => {
   const { notifier } = await renderWithHistory();
   expect(await notifier.listPending()).toHaveLength(14);
 

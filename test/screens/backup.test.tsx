@@ -248,7 +248,7 @@ describe('replaced data', () => {
     expect(screen.getByText('As it was on Wed 17 Mar at 10:06')).toBeOnTheScreen();
   });
 
-  test('comes back after a restart', async () => {
+  test('can be restored after a restart', async () => {
     const device = await openSettings({ data: CURRENT_DATA });
     await restoreBackup(device, BACKUP_TEXT);
     await restartApp(device);

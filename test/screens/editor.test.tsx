@@ -26,7 +26,7 @@ async function editRoutine() {
   return device;
 }
 
-function queryDiscardQuestion() {
+function queryDiscardDialog() {
   return screen.queryByRole('heading', { name: 'Discard changes?' });
 }
 
@@ -51,7 +51,7 @@ test.each([
   expect(screen.getByRole('radio', { name: kindLabel })).toBeChecked();
 });
 
-test('a to-do takes plus, its title and Return', async () => {
+test('Return in the title field saves a to-do', async () => {
   await renderApp();
   await openTab('To-Do');
 
@@ -157,7 +157,7 @@ describe('validation', () => {
 });
 
 describe('leaving', () => {
-  test('an unchanged form closes without a question', async () => {
+  test('an unchanged form closes without a confirmation', async () => {
     await editRoutine();
 
     await pressButton('Cancel');
@@ -197,7 +197,7 @@ describe('leaving', () => {
         });
     });
 
-    expect(queryDiscardQuestion()).toBeOnTheScreen();
+    expect(queryDiscardDialog()).toBeOnTheScreen();
   });
 
   test('a tap on the widget asks first', async () => {
@@ -206,7 +206,7 @@ describe('leaving', () => {
 
     await act(async () => device.openUrl('dayrung://today'));
 
-    expect(queryDiscardQuestion()).toBeOnTheScreen();
+    expect(queryDiscardDialog()).toBeOnTheScreen();
   });
 });
 

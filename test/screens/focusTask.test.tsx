@@ -110,7 +110,7 @@ describe('task picker', () => {
     expect(screen.getByText(/focused on “Read” for 10 min/)).toBeOnTheScreen();
   });
 
-  test('closes in an earlier frame than the one that opens the question', async () => {
+  test('closes in an earlier frame than the one that opens the confirmation', async () => {
     await openFocusScreen({ data: { tasks: TASKS, timerState: READ_TIMER } });
     await pressButton('Task, Read');
 

@@ -48,7 +48,7 @@ describe('Repeating', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('a row speaks its last seven days', async () => {
+  test('the accessible name of a row has its last seven days', async () => {
     await renderTab('Repeating', {
       tasks: [RUN],
       completions: buildCompletions(RUN, ['2027-03-10', '2027-03-11']),
@@ -152,7 +152,7 @@ describe('after deleting a task', () => {
     expect(queryRow('Morning run')).toBeNull();
   });
 
-  test('Undo restores its history and focus links for good', async () => {
+  test('Undo restores its history and focus links in storage', async () => {
     const device = await deleteRoutine();
 
     await pressButton('Undo');

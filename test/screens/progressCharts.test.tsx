@@ -56,7 +56,7 @@ test('7 days names each bar', async () => {
   ]);
 });
 
-test('0% is drawn as a stub, and a day with nothing due has no bar', async () => {
+test('0% is drawn as the shortest bar, and a day with nothing due has no bar', async () => {
   await openProgress();
 
   await layOutCharts(280);

@@ -29,11 +29,11 @@ async function launchWithSegments(data: DataOptions) {
 /** Blocks every read until the returned function is called. */
 function blockReads({ keyValueStore }: FakeDevice) {
   const { getItem } = keyValueStore;
-  let releaseReads = () => {};
-  const release = new Promise<void>((resolve) => (releaseReads = resolve));
-  keyValueStore.getItem = (key) => release.then(() => getItem(key));
+  let unblockReads = () => {};
+  const unblocked = new Promise<void>((resolve) => (unblockReads = resolve));
+  keyValueStore.getItem = (key) => unblocked.then(() => getItem(key));
   return async () => {
-    releaseReads();
+    unblockReads();
     await advanceTime();
   };
 }
@@ -65,24 +65,24 @@ test('a paused task is listed with its streak', async () => {
 });
 
 test('the charts draw while the streaks wait for the whole history', async () => {
-  const releaseReads = blockReads(await launchWithSegments(YEAR_OF_COMPLETIONS));
+  const unblockReads = blockReads(await launchWithSegments(YEAR_OF_COMPLETIONS));
 
   await openTab('Progress');
   expect(screen.getByRole('button', { name: 'Tue 16 Mar: 100%' })).toBeOnTheScreen();
   expect(screen.getByRole('progressbar', { name: 'Counting your streaks…' })).toBeOnTheScreen();
 
-  await releaseReads();
+  await unblockReads();
   expect(screen.getByLabelText('Morning run, current streak 365, best 365')).toBeOnTheScreen();
 });
 
 test('12 weeks shows a loading state until its months are read', async () => {
-  const releaseReads = blockReads(await launchWithSegments(YEAR_OF_COMPLETIONS));
+  const unblockReads = blockReads(await launchWithSegments(YEAR_OF_COMPLETIONS));
   await openTab('Progress');
 
   await press('radio', '12 weeks');
   expect(screen.getByText('Loading your history…')).toBeOnTheScreen();
 
-  await releaseReads();
+  await unblockReads();
   expect(screen.getByRole('button', { name: 'Week of 28 Dec: 100%' })).toBeOnTheScreen();
 });
 

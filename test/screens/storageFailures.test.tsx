@@ -94,7 +94,7 @@ describe('with unreadable data', () => {
     );
   });
 
-  test('"Reset data" starts afresh after confirmation', async () => {
+  test('"Reset data" empties the app after confirmation', async () => {
     await launchWithMainValue('{"tasks": [');
 
     await pressButton('Reset data');
@@ -135,7 +135,7 @@ describe('with a completion that names a missing task', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/1 entry is damaged/);
   });
 
-  test('the dismissed notice stays away after a restart', async () => {
+  test('the dismissed notice stays hidden after a restart', async () => {
     const device = await renderApp({ data: { tasks: [RUN], completions } });
 
     await pressButton('Dismiss');

@@ -50,7 +50,7 @@ test('the summary names the next task', async () => {
   expect(screen.getByText('Next: Lunch walk at 12:30')).toBeOnTheScreen();
 });
 
-test('the summary celebrates a completed day', async () => {
+test('the summary reports a completed day', async () => {
   await renderApp({ data: { tasks: [RUN] } });
 
   await press('checkbox', 'Morning run');
@@ -162,7 +162,7 @@ test('a long press starts focus on the task', async () => {
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });
 
-test('a skipped task leaves the count', async () => {
+test('a skipped task is excluded from the count', async () => {
   await renderApp({ data: { tasks: [RUN, WALK] } });
 
   await runRowAction('Morning run', 'Skip');
@@ -179,7 +179,7 @@ test('a skipped row shows no reminder', async () => {
   expect(getRow('Lunch walk')).toHaveAccessibleName('Lunch walk, 12:30, Skipped');
 });
 
-test('"Move to tomorrow" takes a to-do off today', async () => {
+test('"Move to tomorrow" removes a to-do from today', async () => {
   await renderApp({ data: { tasks: [OVERDUE_TODO] } });
 
   await runRowAction('Pay rent', 'Move to tomorrow');

@@ -46,7 +46,7 @@ test('a past day can be corrected', async () => {
   expect(listStoredCompletionDates(device)).toEqual(['2027-03-15', '2027-03-16']);
 });
 
-test('a repeating task cannot be completed ahead', async () => {
+test('a repeating task cannot be completed on a future date', async () => {
   await renderApp({ data: DATA });
 
   await press('radio', /^Thursday/);

@@ -33,7 +33,7 @@ test('an open to-do carries over to later days without its time', async () => {
   ]);
 });
 
-test('with more than six tasks, completed ones drop out first', async () => {
+test('with more than six tasks, completed ones are omitted first', async () => {
   const tasks = [...'ABCDEFGH'].map((title) => buildRepeatingTask({ title }));
 
   const { widgetUpdater } = await renderApp({

@@ -16,7 +16,7 @@ import {
 } from './timerChanges';
 import type { TimerState } from './timerState';
 
-function buildTime(time: string) {
+function buildNowAt(time: string) {
   return buildNow(`2027-03-17 ${time}`);
 }
 
@@ -32,11 +32,11 @@ describe('settleTimer', () => {
   test('returns the same data before endsAt', () => {
     const data = buildRunningData();
 
-    expect(settleTimer(data, buildTime('10:24:59'))).toBe(data);
+    expect(settleTimer(data, buildNowAt('10:24:59'))).toBe(data);
   });
 
   test('saves a finished phase with its real end time', () => {
-    const data = settleTimer(buildRunningData({ taskId: 'Deep work' }), buildTime('10:40'));
+    const data = settleTimer(buildRunningData({ taskId: 'Deep work' }), buildNowAt('10:40'));
 
     expect(listSessions(data)).toEqual([
       {
@@ -54,7 +54,7 @@ describe('settleTimer', () => {
   });
 
   test('leaves the next phase idle', () => {
-    expect(settleTimer(buildRunningData(), buildTime('10:25')).timerState).toMatchObject({
+    expect(settleTimer(buildRunningData(), buildNowAt('10:25')).timerState).toMatchObject({
       status: 'idle',
       phase: 'short',
       finishedPhase: 'focus',
@@ -63,11 +63,11 @@ describe('settleTimer', () => {
   });
 
   test('saves one session if the same timer is settled twice', () => {
-    const settledData = settleTimer(buildRunningData(), buildTime('10:40'));
+    const settledData = settleTimer(buildRunningData(), buildNowAt('10:40'));
 
     const data = settleTimer(
       { ...settledData, timerState: buildRunningTimer() },
-      buildTime('11:00'),
+      buildNowAt('11:00'),
     );
 
     expect(listSessions(data)).toHaveLength(1);
@@ -85,7 +85,7 @@ describe('settleTimer', () => {
   });
 
   test('derives the start of a restored timer that has no startedAt', () => {
-    const data = settleTimer(buildRunningData({ startedAt: null }), buildTime('10:40'));
+    const data = settleTimer(buildRunningData({ startedAt: null }), buildNowAt('10:40'));
 
     expect(listSessions(data)).toMatchObject([{ startedAt: '2027-03-17T10:00:00.000Z' }]);
   });
@@ -99,32 +99,32 @@ describe('settleTimer', () => {
 
 describe('stopTimer', () => {
   test('saves a kept session as incomplete', () => {
-    const data = stopTimer(buildRunningData(), true, buildTime('10:10'));
+    const data = stopTimer(buildRunningData(), true, buildNowAt('10:10'));
 
     expect(listSessions(data)).toMatchObject([{ actualSec: 600, completed: false }]);
   });
 
   test('does not save a discarded session', () => {
-    expect(listSessions(stopTimer(buildRunningData(), false, buildTime('10:10')))).toEqual([]);
+    expect(listSessions(stopTimer(buildRunningData(), false, buildNowAt('10:10')))).toEqual([]);
   });
 
   test.each([
     ['10:00:59', 0],
     ['10:01:00', 1],
   ])('at %s saves %i sessions', (time, sessionCount) => {
-    const data = stopTimer(buildRunningData(), true, buildTime(time));
+    const data = stopTimer(buildRunningData(), true, buildNowAt(time));
 
     expect(listSessions(data)).toHaveLength(sessionCount);
   });
 
   test('excludes paused time', () => {
     const resumedData = runTimer(
-      pauseTimer(buildRunningData(), buildTime('10:10')),
+      pauseTimer(buildRunningData(), buildNowAt('10:10')),
       null,
-      buildTime('11:00'),
+      buildNowAt('11:00'),
     );
 
-    const data = stopTimer(resumedData, true, buildTime('11:05'));
+    const data = stopTimer(resumedData, true, buildNowAt('11:05'));
 
     expect(listSessions(data)).toMatchObject([
       { actualSec: 900, startedAt: '2027-03-17T10:00:00.000Z' },
@@ -132,30 +132,30 @@ describe('stopTimer', () => {
   });
 
   test('resets the interval count', () => {
-    const data = stopTimer(buildRunningData({ intervalIndex: 2 }), true, buildTime('10:10'));
+    const data = stopTimer(buildRunningData({ intervalIndex: 2 }), true, buildNowAt('10:10'));
 
-    expect(runTimer(data, null, buildTime('10:11')).timerState?.intervalIndex).toBe(0);
+    expect(runTimer(data, null, buildNowAt('10:11')).timerState?.intervalIndex).toBe(0);
   });
 });
 
 describe('skipPhase', () => {
   test('saves the elapsed time as incomplete', () => {
-    const data = skipPhase(buildRunningData(), buildTime('10:10'));
+    const data = skipPhase(buildRunningData(), buildNowAt('10:10'));
 
     expect(listSessions(data)).toMatchObject([{ actualSec: 600, completed: false }]);
   });
 
   test('advances without marking the phase as finished', () => {
-    const { timerState } = skipPhase(buildRunningData(), buildTime('10:10'));
+    const { timerState } = skipPhase(buildRunningData(), buildNowAt('10:10'));
 
     expect(timerState).toMatchObject({ status: 'idle', phase: 'short' });
     expect(timerState?.finishedPhase).toBeUndefined();
   });
 
   test('saves nothing for an idle phase', () => {
-    const idleData = skipPhase(buildRunningData(), buildTime('10:00'));
+    const idleData = skipPhase(buildRunningData(), buildNowAt('10:00'));
 
-    expect(listSessions(skipPhase(idleData, buildTime('11:00')))).toEqual([]);
+    expect(listSessions(skipPhase(idleData, buildNowAt('11:00')))).toEqual([]);
   });
 });
 
@@ -165,7 +165,7 @@ describe('switchTask', () => {
       buildRunningData({ taskId: 'Read' }),
       'Write',
       true,
-      buildTime('10:10'),
+      buildNowAt('10:10'),
     );
 
     expect(listSessions(data)).toMatchObject([{ taskId: 'Read', actualSec: 600 }]);
@@ -176,7 +176,7 @@ describe('switchTask', () => {
       buildRunningData({ intervalIndex: 2 }),
       'Write',
       true,
-      buildTime('10:10'),
+      buildNowAt('10:10'),
     );
 
     expect(data.timerState).toMatchObject({
@@ -191,7 +191,7 @@ describe('switchTask', () => {
       buildRunningData({ phase: 'short' }),
       'Write',
       false,
-      buildTime('10:10'),
+      buildNowAt('10:10'),
     );
 
     expect(data.timerState).toMatchObject({ status: 'running', phase: 'focus', intervalIndex: 1 });
@@ -212,7 +212,7 @@ test.each([
 ] as const)('hasPartialTaskSession of %j at %s is %s', (overrides, time, expected) => {
   const timer = buildRunningTimer(overrides);
 
-  expect(hasPartialTaskSession(timer, buildTime(time).epochMs)).toBe(expected);
+  expect(hasPartialTaskSession(timer, buildNowAt(time).epochMs)).toBe(expected);
 });
 
 test('any sequence of commands and clock jumps saves only consistent sessions', () => {
@@ -225,7 +225,7 @@ test('any sequence of commands and clock jumps saves only consistent sessions', 
   fc.assert(
     fc.property(fc.array(stepArbitrary, { minLength: 5, maxLength: 30 }), (steps) => {
       let data = buildData();
-      let now = buildTime('10:00');
+      let now = buildNowAt('10:00');
       for (const { command, offsetMs } of steps) {
         now = toZonedNow(now.epochMs + offsetMs, now.timeZone);
         data = settleTimer(data, now);

@@ -88,7 +88,7 @@ describe('schedule', () => {
     expect(task).toMatchObject({ paused: true, scheduleHistory: [{ endDate: '2027-03-12' }] });
   });
 
-  test('a streak passes over dates that Loop did not require, and ends at a miss', async () => {
+  test('a streak ignores dates that Loop did not require, and ends at a miss', async () => {
     const rows = [
       ...buildRows('YES_MANUAL', listDates('2027-03-06', 4)),
       ...buildRows('NO', ['2027-03-10']),
@@ -164,7 +164,7 @@ describe('a second import', () => {
     expect(data.tasks).toMatchObject([{ title: 'Pool' }]);
   });
 
-  test('does not bring back a completion that the user cleared, also after an edit', async () => {
+  test('does not restore a completion that the user cleared, also after an edit', async () => {
     const importedData = await importFixtures([swim]);
     const task = getFirstTask(importedData);
     const editedData = editTask(importedData, task, toTaskDraft(task, NOW.date), NOW);
@@ -215,7 +215,7 @@ describe('habits with one name', () => {
     expect(listDatesByTask(data)).toEqual(expectedDates);
   });
 
-  test('a namesake that is new in a later export becomes its own task', async () => {
+  test('a habit that is new in a later export becomes its own task', async () => {
     const data = await importFixtures([first, laterSecond], await importFixtures([second]));
 
     expect(listDatesByTask(data)).toEqual([...expectedDates].reverse());

@@ -34,7 +34,7 @@ describe('listDayTasks', () => {
     expect(listTitles({ tasks })).toEqual(['Evening', 'Overdue']);
   });
 
-  test('leaves out undated and future to-dos', () => {
+  test('omits undated and future to-dos', () => {
     expect(
       listTitles({ tasks: [buildTodo(), buildTodo({ title: 'Later', date: '2027-03-18' })] }),
     ).toEqual([]);
@@ -48,7 +48,7 @@ describe('listDayTasks', () => {
     ).toEqual(['Morning run']);
   });
 
-  test('leaves an overdue to-do out of a future day', () => {
+  test('omits an overdue to-do on a future day', () => {
     expect(listTitles({ tasks: [buildTodo({ date: '2027-03-15' })] }, NOW, '2027-03-18')).toEqual(
       [],
     );
@@ -79,7 +79,7 @@ describe('countDayCompletions', () => {
     expect(countDayCompletions(data, '2027-03-17')).toEqual({ completedCount: 0, dueCount: 0 });
   });
 
-  test('leaves a skipped occurrence out', () => {
+  test('excludes a skipped occurrence', () => {
     const task = buildRepeatingTask();
     const data = buildData({ tasks: [task], skips: buildSkips(task, ['2027-03-17']) });
 
@@ -105,7 +105,7 @@ test.each([
   expect(isInProgress(task, buildNow(`2027-03-17 ${time}`))).toBe(expected);
 });
 
-test('findNextTask passes over started and completed tasks', () => {
+test('findNextTask ignores started and completed tasks', () => {
   const tasks = ['09:00', '11:00', '12:00'].map((time) =>
     buildRepeatingTask({ title: time, startTime: time }),
   );

@@ -101,7 +101,7 @@ describe('changeSchedule', () => {
     expect(task.scheduleHistory).toEqual([]);
   });
 
-  test('does not make a past date due when the first occurrence is still ahead', () => {
+  test('does not make a past date due when the first occurrence is in the future', () => {
     const task = buildRepeatingTask({
       recurrence: buildRecurrence({ mode: 'weekdays', weekdays: [5] }),
     });

@@ -6,7 +6,7 @@ import {
 } from '../../../test/reminderFactories';
 import {
   flushSubscribers,
-  resumeAfter,
+  resumeAfterChange,
   startWithoutScreens,
 } from '../../../test/startWithoutScreens';
 import { buildRunningTimer } from '../../../test/timerFactories';
@@ -42,7 +42,7 @@ describe('calls', () => {
     const schedule = jest.spyOn(notifier, 'schedule');
     const cancel = jest.spyOn(notifier, 'cancel');
 
-    await resumeAfter(device, () => device.setTime('2027-03-03 08:10'));
+    await resumeAfterChange(device, () => device.setTime('2027-03-03 08:10'));
 
     expect([...schedule.mock.calls, ...cancel.mock.calls]).toEqual([]);
   });
@@ -73,7 +73,7 @@ describe('calls', () => {
     await delayDelivery(device);
     const cancel = jest.spyOn(notifier, 'cancel');
 
-    await resumeAfter(device, () => device.setTime('2027-03-03 08:55'));
+    await resumeAfterChange(device, () => device.setTime('2027-03-03 08:55'));
 
     expect(cancel).not.toHaveBeenCalled();
   });
@@ -239,7 +239,7 @@ describe('snooze', () => {
   test('is removed from the data once it has expired', async () => {
     const { context, device } = await launchAndSnooze();
 
-    await resumeAfter(device, () => device.setTime('2027-03-03 10:03'));
+    await resumeAfterChange(device, () => device.setTime('2027-03-03 10:03'));
 
     expect(context.store.getState().data.snoozes).toEqual([]);
   });

@@ -4,7 +4,7 @@ import { listExpectedEntries, toSortedEntries } from '../../../test/expectedNoti
 import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import {
   flushSubscribers,
-  resumeAfter,
+  resumeAfterChange,
   startWithoutScreens,
 } from '../../../test/startWithoutScreens';
 import { addDays, MS_PER_MINUTE } from '../../domain/dates/calendar';
@@ -99,12 +99,12 @@ const stepArbitrary = fc.oneof(
     shouldRun ? runFocusTimer(context, null) : pauseFocusTimer(context),
   ),
   defineStep('clock jump', fc.integer({ min: -1440, max: 10_080 }), (minutes, _, device) =>
-    resumeAfter(device, () =>
+    resumeAfterChange(device, () =>
       device.clock.setEpochMs(device.clock.getEpochMs() + minutes * MS_PER_MINUTE),
     ),
   ),
   defineStep('zone change', fc.constantFrom(...TIME_ZONES), (timeZone, _, device) =>
-    resumeAfter(device, () => device.setTimeZone(timeZone)),
+    resumeAfterChange(device, () => device.setTimeZone(timeZone)),
   ),
 );
 

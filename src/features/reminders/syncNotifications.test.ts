@@ -6,7 +6,7 @@ import {
 } from '../../../test/reminderFactories';
 import {
   flushSubscribers,
-  resumeAfter,
+  resumeAfterChange,
   startWithoutScreens,
 } from '../../../test/startWithoutScreens';
 import { deleteAllData } from '../../store/actions/replaceActions';
@@ -129,7 +129,7 @@ describe('time', () => {
     const tasks = [buildReminderTask({ startTime: '07:00', reminderOffsetMin: 0 })];
     const { device, notifier } = await launchApp({ now: '2027-03-03 20:00', data: { tasks } });
 
-    await resumeAfter(device, () => device.setTimeZone('America/New_York'));
+    await resumeAfterChange(device, () => device.setTimeZone('America/New_York'));
 
     expect((await notifier.listPending())[0]?.fireAt).toBe('2027-03-04T12:00:00.000Z');
   });

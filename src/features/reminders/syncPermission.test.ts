@@ -3,7 +3,7 @@ import { createFakeDevice, type DeviceOptions } from '../../../test/fakes/fakeDe
 import { buildReminderTask } from '../../../test/reminderFactories';
 import {
   flushSubscribers,
-  resumeAfter,
+  resumeAfterChange,
   startWithoutScreens,
 } from '../../../test/startWithoutScreens';
 import { parseDocument, toDocument } from '../../storage/document';
@@ -96,7 +96,7 @@ test('a failed request is logged and repeated on the next return to the app', as
   jest.spyOn(device.notifier, 'requestPermission').mockRejectedValueOnce(new Error('Injected.'));
   const { context } = await startWithoutScreens(device);
 
-  await resumeAfter(device, () => device.setTime('2027-03-17 11:00'));
+  await resumeAfterChange(device, () => device.setTime('2027-03-17 11:00'));
 
   expect(device.state.loggedErrors).toEqual(['Requesting the notification permission failed.']);
   expect(context.store.getState().permissionStatus).toBe('granted');

@@ -20,13 +20,13 @@ test('six rows and the footer fit a height of 230', () => {
   expect(items).toEqual(snapshot.items);
 });
 
-test('the earliest completed rows drop out first', () => {
+test('the earliest completed rows are omitted first', () => {
   const { items } = fitRows(buildSnapshot([false, true, true, true, false]), THREE_ROW_LAYOUT);
 
   expect(items.map((item) => item.title)).toEqual(['0', '3', '4']);
 });
 
-test('the latest open rows drop out once no completed row is left', () => {
+test('the latest open rows are omitted once no completed row is left', () => {
   const { items } = fitRows(buildSnapshot([false, true, false, false, false]), THREE_ROW_LAYOUT);
 
   expect(items.map((item) => item.title)).toEqual(['0', '2', '3']);

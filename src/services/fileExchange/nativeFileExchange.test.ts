@@ -91,7 +91,7 @@ test('saveFile rejects and deletes the copy if sharing fails', async () => {
   expect(mockFiles.size).toBe(0);
 });
 
-test('deleteSharedCopy leaves other cache files alone', async () => {
+test('deleteSharedCopy keeps other cache files', async () => {
   mockFiles.set('file:///cache/widget.png', '');
   await nativeFileExchange.saveFile('backup.json', '{}');
 

@@ -82,13 +82,15 @@ test('lists the ids of delivered notifications', async () => {
   expect(await createNativeNotifier().listDeliveredIds()).toEqual([ALARM.id]);
 });
 
-test('cancels and dismisses by id', async () => {
-  const notifier = createNativeNotifier();
-
-  await notifier.cancel(ALARM.id);
-  await notifier.dismissNotification(PHASE_END.id);
+test('cancel removes a pending notification by id', async () => {
+  await createNativeNotifier().cancel(ALARM.id);
 
   expect(library.cancelScheduledNotificationAsync.mock.calls).toEqual([[ALARM.id]]);
+});
+
+test('dismissNotification removes a delivered notification by id', async () => {
+  await createNativeNotifier().dismissNotification(PHASE_END.id);
+
   expect(library.dismissNotificationAsync.mock.calls).toEqual([[PHASE_END.id]]);
 });
 

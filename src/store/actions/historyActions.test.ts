@@ -25,7 +25,7 @@ async function launchWithUnreadableDecember() {
   const decemberKey = getDecemberKey(device);
   device.keyValueStore.setFailure(({ key }) => key === decemberKey);
   const context = await launchWithHistory(device);
-  return { context, device, recover: () => device.keyValueStore.setFailure(null) };
+  return { context, device, clearFailure: () => device.keyValueStore.setFailure(null) };
 }
 
 test('concurrent loads read each segment once, newest first', async () => {
@@ -92,8 +92,8 @@ describe('an unreadable segment', () => {
   });
 
   test('is read again by the next load', async () => {
-    const { context, recover } = await launchWithUnreadableDecember();
-    recover();
+    const { context, clearFailure } = await launchWithUnreadableDecember();
+    clearFailure();
 
     await loadHistory(context);
 
@@ -101,21 +101,21 @@ describe('an unreadable segment', () => {
   });
 
   test('is merged with a completion that was added to its month', async () => {
-    const { context, device, recover } = await launchWithUnreadableDecember();
+    const { context, device, clearFailure } = await launchWithUnreadableDecember();
 
     setCompletion(context, ROUTINE.id, '2026-12-09', true);
     setCompletion(context, ROUTINE.id, '2026-12-10', true);
     await saveChanges(context);
-    recover();
+    clearFailure();
 
     expect(await loadCompletionDates(device)).toEqual(['2026-12-09', ...HISTORY_DATES]);
   });
 
-  test('does not bring back a completion that was unchecked after it recovered', async () => {
-    const { context, device, recover } = await launchWithUnreadableDecember();
+  test('does not restore a completion that was unchecked after it recovered', async () => {
+    const { context, device, clearFailure } = await launchWithUnreadableDecember();
     setCompletion(context, ROUTINE.id, '2026-12-10', true);
     await saveChanges(context);
-    recover();
+    clearFailure();
     await loadHistory(context);
 
     setCompletion(context, ROUTINE.id, '2026-12-10', false);
@@ -125,8 +125,8 @@ describe('an unreadable segment', () => {
   });
 
   test('loses the completions of a deleted task if it has recovered by then', async () => {
-    const { context, device, recover } = await launchWithUnreadableDecember();
-    recover();
+    const { context, device, clearFailure } = await launchWithUnreadableDecember();
+    clearFailure();
 
     await deleteTask(context, ROUTINE.id);
     await saveChanges(context);
@@ -135,13 +135,13 @@ describe('an unreadable segment', () => {
   });
 
   test('keeps its records through a deletion and its undo', async () => {
-    const { context, device, recover } = await launchWithUnreadableDecember();
+    const { context, device, clearFailure } = await launchWithUnreadableDecember();
     await deleteTask(context, ROUTINE.id);
     await saveChanges(context);
 
     undoDeleteTask(context);
     await saveChanges(context);
-    recover();
+    clearFailure();
 
     expect(await loadCompletionDates(device)).toEqual(HISTORY_DATES);
   });

@@ -44,7 +44,8 @@ describe('deleting all data', () => {
     expect(deviceState).toMatchObject({ hasRequestedPermission: true, lastBackupDate: null });
   });
 
-  test('clears the notifications, the timer and the widget', async () => {
+  /** Deletes the data of an app that has a delivered reminder and a running timer. */
+  async function deleteWithSubscribers() {
     const data = {
       tasks: [buildReminderTask({ startTime: '10:20' })],
       timerState: buildRunningTimer(),
@@ -53,16 +54,28 @@ describe('deleting all data', () => {
     const { context, stopApp } = await startWithoutScreens(device);
     device.setTime('2027-03-17 10:15');
     expect(device.notifier.listDelivered()).toHaveLength(1);
-
     await deleteAllData(context);
     await flushSubscribers();
     stopApp();
+    return { context, device };
+  }
 
-    expect([await device.notifier.listPending(), device.notifier.listDelivered()]).toEqual([
-      [],
-      [],
-    ]);
+  test('clears the notifications', async () => {
+    const { device } = await deleteWithSubscribers();
+
+    expect(await device.notifier.listPending()).toEqual([]);
+    expect(device.notifier.listDelivered()).toEqual([]);
+  });
+
+  test('clears the timer', async () => {
+    const { context } = await deleteWithSubscribers();
+
     expect(context.store.getState().data.timerState).toBeNull();
+  });
+
+  test('clears the widget', async () => {
+    const { device } = await deleteWithSubscribers();
+
     expect(device.widgetUpdater.getSnapshot('2027-03-17')?.items).toEqual([]);
   });
 

@@ -24,7 +24,7 @@ function readValue({ keyValueStore }: FakeDevice, key: string) {
   return JSON.parse(keyValueStore.values.get(key) ?? 'null');
 }
 
-async function launchOn(device: FakeDevice, date: string) {
+async function launchOnDate(device: FakeDevice, date: string) {
   device.setTime(`${date} 08:00`);
   const context = await launchStore(device);
   await runStorageSync(context);
@@ -45,7 +45,7 @@ describe('segments', () => {
   test('a new month archives one more month, before the main key is written', async () => {
     const device = await createDeviceWithSegments();
 
-    await launchOn(device, '2027-04-01');
+    await launchOnDate(device, '2027-04-01');
 
     expect(listWrittenKeys(device).slice(0, 2)).toEqual([
       expect.stringMatching(/^dayrung:segment:2027-02:/),
@@ -61,7 +61,7 @@ describe('segments', () => {
     ];
     const device = createFakeDevice({ data: { tasks } });
 
-    await launchOn(device, '2027-03-17');
+    await launchOnDate(device, '2027-03-17');
 
     expect(listSegmentMonths(device)).toEqual(['2026-12', '2027-01']);
   });
@@ -70,7 +70,7 @@ describe('segments', () => {
     const device = createFakeDevice({
       data: { tasks: [buildTodo({ completedAt: '2026-11-20T08:00:00.000Z' })] },
     });
-    await launchOn(device, '2027-03-17');
+    await launchOnDate(device, '2027-03-17');
 
     const { store } = await launchStore(device);
 
@@ -94,7 +94,7 @@ describe('segments', () => {
     setCompletion(context, ROUTINE.id, '2026-12-10', false);
     await saveChanges(context);
 
-    await launchOn(device, '2027-03-18');
+    await launchOnDate(device, '2027-03-18');
 
     expect(listSegmentMonths(device)).toEqual(['2027-01']);
   });
@@ -129,7 +129,7 @@ test('a change made during a write is stored by the next save', async () => {
 });
 
 describe('a failed write', () => {
-  async function failSave(timing: 'beforeEffect' | 'afterEffect' = 'beforeEffect') {
+  async function runFailingSave(timing: 'beforeEffect' | 'afterEffect' = 'beforeEffect') {
     const device = await createDeviceWithSegments();
     const context = await launchWithHistory(device);
     device.keyValueStore.setFailure(
@@ -142,14 +142,14 @@ describe('a failed write', () => {
   }
 
   test('is reported and leaves the old data intact', async () => {
-    const { context, device } = await failSave();
+    const { context, device } = await runFailingSave();
 
     expect(context.store.getState().hasSaveFailed).toBe(true);
     expect(await loadCompletionDates(device)).toEqual(HISTORY_DATES);
   });
 
   test('is stored together with the next change', async () => {
-    const { context, device } = await failSave();
+    const { context, device } = await runFailingSave();
     device.keyValueStore.setFailure(null);
 
     setCompletion(context, ROUTINE.id, '2027-03-17', true);
@@ -161,8 +161,8 @@ describe('a failed write', () => {
     );
   });
 
-  test('leaves no segments behind, however often it repeats', async () => {
-    const { context, device } = await failSave();
+  test('leaves no unlisted segment, however often it repeats', async () => {
+    const { context, device } = await runFailingSave();
 
     await saveChanges(context);
 
@@ -170,7 +170,7 @@ describe('a failed write', () => {
   });
 
   test('that took effect keeps its segments through a cleanup', async () => {
-    const { context, device } = await failSave('afterEffect');
+    const { context, device } = await runFailingSave('afterEffect');
 
     await context.runStorageJob((storage) => cleanUpStorage(context, storage));
 
@@ -185,7 +185,7 @@ describe('the daily copy', () => {
     await runStorageSync(context);
   }
 
-  test('stays as it is for the rest of the day', async () => {
+  test('is unchanged for the rest of the day', async () => {
     const device = await createDeviceWithSegments();
 
     await completeToday(device);
@@ -197,7 +197,7 @@ describe('the daily copy', () => {
     const device = await createDeviceWithSegments();
     await completeToday(device);
 
-    await launchOn(device, '2027-03-18');
+    await launchOnDate(device, '2027-03-18');
 
     expect(readValue(device, DAILY_COPY_KEY).completions).toHaveLength(3);
   });
@@ -207,7 +207,7 @@ describe('the daily copy', () => {
     const damagedValue = { ...readValue(device, MAIN_KEY), skips: [7] };
     device.keyValueStore.values.set(MAIN_KEY, JSON.stringify(damagedValue));
 
-    await launchOn(device, '2027-03-18');
+    await launchOnDate(device, '2027-03-18');
 
     expect(readValue(device, DAILY_COPY_KEY).skips).toEqual([]);
   });

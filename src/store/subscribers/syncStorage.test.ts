@@ -1,7 +1,7 @@
 import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import {
   flushSubscribers,
-  resumeAfter,
+  resumeAfterChange,
   startWithoutScreens,
 } from '../../../test/startWithoutScreens';
 import {
@@ -143,7 +143,7 @@ test('an unreadable segment is read again when the app returns', async () => {
   device.keyValueStore.setFailure(({ key = '' }) => key.startsWith(SEGMENT_KEY_PREFIX));
   await loadHistory(context);
 
-  await resumeAfter(device, () => device.keyValueStore.setFailure(null));
+  await resumeAfterChange(device, () => device.keyValueStore.setFailure(null));
 
   expect(listCompletionDates(context)).toEqual(HISTORY_DATES);
 });
@@ -172,7 +172,7 @@ describe('a wrong clock', () => {
     expect(listCompletionDates(context)).toEqual(['2027-02-10', '2027-03-10']);
   });
 
-  test('does not bring back a completion that was unchecked after the correction', async () => {
+  test('does not restore a completion that was unchecked after the correction', async () => {
     const device = await createDeviceArchivedIn2037();
     device.setTime('2027-03-17 10:06');
     const { context } = await startApp(device);

@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, type IsoDate } from '../domain/dates/calendar';
+import {
+  addDays,
+  countDaysBetween,
+  getMonthStartDate,
+  type IsoDate,
+  type IsoMonth,
+} from '../domain/dates/calendar';
 import {
   type LocalTime,
   MINUTES_PER_DAY,
@@ -47,6 +53,11 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
   return formatShortDate(date, today);
 }
 
+/** Returns "November 2026, December 2026". */
+export function formatMonths(months: IsoMonth[]): string {
+  return months.map((month) => formatDate(getMonthStartDate(month), 'monthYear')).join(', ');
+}
+
 /** `weekday` 0 is Sunday. */
 export function formatWeekday(weekday: number, style: WeekdayStyle): string {
   return formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
@@ -78,6 +89,16 @@ export function formatDuration(durationMin: number): string {
   return minutes === 0
     ? t('dates.hours', { hours })
     : t('dates.hoursAndMinutes', { hours, minutes });
+}
+
+/** Returns "1,250". */
+export function formatInteger(value: number): string {
+  return t('common.integer', { value });
+}
+
+/** Returns "67%". */
+export function formatPercent(percent: number): string {
+  return t('common.percent', { percent });
 }
 
 /** Makes the space in each 12-hour time of `text` non-breaking. */

@@ -6,8 +6,9 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { rowStyles } from '../../components/rows/rowStyles';
+import { formatInteger, formatMonths } from '../../i18n/format';
 import { SPACING } from '../../theme/tokens';
-import { formatDateRange, formatMonths } from './backupText';
+import { formatHistoryRange } from './backupText';
 import type { BackupSummary } from './summarizeBackup';
 
 const COUNT_NAMES = ['routineCount', 'todoCount', 'completionCount', 'focusSessionCount'] as const;
@@ -45,13 +46,13 @@ export function BackupPreview({ summary }: { summary: BackupSummary }): ReactEle
           <SummaryRow
             key={name}
             label={t(`backup.summary.${name}`)}
-            value={t('backup.summary.count', { count: summary[name] })}
+            value={formatInteger(summary[name])}
           />
         ))}
         {dateRange && (
           <SummaryRow
             label={t('backup.summary.history')}
-            value={formatDateRange(dateRange.startDate, dateRange.endDate)}
+            value={formatHistoryRange(dateRange.startDate, dateRange.endDate)}
           />
         )}
       </RowGroup>

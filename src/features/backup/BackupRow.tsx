@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { waitForPaint } from '../../components/dialogs/waitForPaint';
 import { MenuRow } from '../../components/rows/MenuRow';
-import { formatRelativeDate } from '../../i18n/format';
+import { formatMonths, formatRelativeDate } from '../../i18n/format';
 import { BackupError } from '../../storage/backupFile';
 import { exportBackup } from '../../store/actions/backupActions';
 import { useAppContext, useAppState, useToday } from '../../store/hooks';
-import { FILE_LIMIT_MB, formatMonths } from './backupText';
+import { FILE_LIMIT_MB } from './backupText';
 import { OperationDialog } from './OperationDialog';
 import { useOperation } from './useOperation';
 

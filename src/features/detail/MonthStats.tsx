@@ -10,6 +10,7 @@ import {
   getCompletionPercent,
   getTaskStatus,
 } from '../../domain/tasks/taskStatus';
+import { formatInteger, formatPercent } from '../../i18n/format';
 import { useAppState, useToday } from '../../store/hooks';
 
 /** The task's completion rate over the days of `month` through today. */
@@ -34,16 +35,13 @@ export function MonthStats({
     <StatRow>
       <StatTile
         label={t('detail.monthRate')}
-        value={percent === null ? t('detail.noValue') : t('today.percent', { percent })}
+        value={percent === null ? t('common.noValue') : formatPercent(percent)}
       />
       <StatTile
         label={t('detail.dayStates.done')}
         value={t('detail.monthDoneCount', { ...count })}
       />
-      <StatTile
-        label={t('detail.dayStates.skipped')}
-        value={t('detail.count', { count: skippedCount })}
-      />
+      <StatTile label={t('detail.dayStates.skipped')} value={formatInteger(skippedCount)} />
     </StatRow>
   );
 }

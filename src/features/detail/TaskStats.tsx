@@ -8,6 +8,7 @@ import { StatTile } from '../../components/StatTile';
 import { sumFocusMinutes } from '../../domain/focus/focusMinutes';
 import { calculateStreak } from '../../domain/tasks/streak';
 import type { Task } from '../../domain/tasks/task';
+import { formatInteger } from '../../i18n/format';
 import { ALL_MONTHS } from '../../store/actions/historyActions';
 import { useAppState, useToday } from '../../store/hooks';
 import { useIsHistoryLoaded } from '../../store/useIsHistoryLoaded';
@@ -16,7 +17,7 @@ import { HistoryProgressBar } from '../storage/HistoryProgress';
 
 /** The figures need the whole history. Until it is loaded they show a dash, never a partial value. */
 export function TaskStats({ task }: { task: Task }): ReactElement {
-  const { t } = useTranslation(undefined, { keyPrefix: 'detail' });
+  const { t } = useTranslation();
   const today = useToday();
   const isLoaded = useIsHistoryLoaded(ALL_MONTHS);
   const history = useAppState((state) => (isLoaded ? state.data.history : null));
@@ -29,7 +30,7 @@ export function TaskStats({ task }: { task: Task }): ReactElement {
   );
 
   function formatCount(count: number | undefined): string {
-    return count === undefined ? t('noValue') : t('count', { count });
+    return count === undefined ? t('common.noValue') : formatInteger(count);
   }
 
   return (
@@ -38,17 +39,20 @@ export function TaskStats({ task }: { task: Task }): ReactElement {
         {task.kind === 'repeating' ? (
           <>
             <StatTile
-              label={t('streak')}
+              label={t('detail.streak')}
               icon={Flame}
               iconColor={streak?.currentStreak ? 'warning' : 'onSurfaceVariant'}
               value={formatCount(streak?.currentStreak)}
             />
-            <StatTile label={t('bestStreak')} value={formatCount(streak?.bestStreak)} />
+            <StatTile label={t('detail.bestStreak')} value={formatCount(streak?.bestStreak)} />
           </>
         ) : (
-          <StatTile label={t('status')} value={t(task.completedAt ? 'dayStates.done' : 'open')} />
+          <StatTile
+            label={t('detail.status')}
+            value={t(task.completedAt ? 'detail.dayStates.done' : 'detail.open')}
+          />
         )}
-        <StatTile label={t('focusMinutes')} value={formatCount(focusMinutes)} />
+        <StatTile label={t('detail.focusMinutes')} value={formatCount(focusMinutes)} />
       </StatRow>
       {!isLoaded && (
         <View style={styles.progress}>

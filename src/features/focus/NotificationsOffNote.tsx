@@ -14,9 +14,9 @@ export function NotificationsOffNote(): ReactElement | null {
   return (
     <Banner
       icon={BellOff}
-      message={t('focus.notificationsOff.message')}
+      message={t('focus.notificationsOff')}
       action={{
-        label: t('focus.notificationsOff.action'),
+        label: t('reminders.openSystemSettings'),
         onPress: () => void openSystemSettings(context),
       }}
     />

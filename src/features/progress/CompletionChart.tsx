@@ -5,12 +5,13 @@ import { BarChart } from 'react-native-gifted-charts';
 
 import { isWeeklyRange } from '../../domain/progress/progressReport';
 import { type CompletionCount, getCompletionPercent } from '../../domain/tasks/taskStatus';
+import { formatInteger, formatPercent } from '../../i18n/format';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII } from '../../theme/tokens';
 import { ChartCard } from './ChartCard';
 import { ChartFrame, type ChartProps } from './ChartFrame';
 import { BARE_CHART_PROPS, PLOT_HEIGHT, PLOT_PADDING } from './chartLayout';
-import { formatPercent, formatRelativePeriodName } from './progressText';
+import { formatCompletionRate, formatRelativePeriodName } from './progressText';
 import { SelectedValue } from './SelectedValue';
 import { WeekDays } from './WeekDays';
 
@@ -63,7 +64,7 @@ export function CompletionChart(props: ChartProps): ReactElement {
   const { totals, periods, range } = report;
   const isWeekly = isWeeklyRange(range);
   const formatValue = (count: CompletionCount): string =>
-    formatPercent(count) ?? t('progress.completion.nothingDue');
+    formatCompletionRate(count) ?? t('progress.completion.nothingDue');
 
   function getNote(): string | null {
     if (totals.dueCount === 0) return t('progress.completion.nothingDueInRange');
@@ -74,16 +75,12 @@ export function CompletionChart(props: ChartProps): ReactElement {
   return (
     <ChartCard
       title={t('progress.completion.title')}
-      total={formatPercent(totals) ?? t('progress.noValue')}
+      total={formatCompletionRate(totals) ?? t('common.noValue')}
       totalDetail={totals.dueCount > 0 ? t('progress.completion.total', { ...totals }) : undefined}
     >
       <ChartFrame
         {...props}
-        yLabels={[
-          t('progress.percent', { percent: MAX_PERCENT }),
-          t('progress.percent', { percent: MAX_PERCENT / 2 }),
-          t('progress.number', { value: 0 }),
-        ]}
+        yLabels={[formatPercent(MAX_PERCENT), formatPercent(MAX_PERCENT / 2), formatInteger(0)]}
         formatValue={formatValue}
         note={getNote()}
         renderPlot={(width) => <Bars {...props} width={width} />}
@@ -98,7 +95,11 @@ export function CompletionChart(props: ChartProps): ReactElement {
         }
       />
       {isWeekly && (
-        <WeekDays week={selectedPeriod} formatFigure={formatPercent} formatValue={formatValue} />
+        <WeekDays
+          week={selectedPeriod}
+          formatFigure={formatCompletionRate}
+          formatValue={formatValue}
+        />
       )}
     </ChartCard>
   );

@@ -5,6 +5,7 @@ import { LineChart } from 'react-native-gifted-charts';
 
 import { getFocusAxisMax } from '../../domain/progress/focusAxis';
 import { isWeeklyRange, type ProgressTotals } from '../../domain/progress/progressReport';
+import { formatInteger } from '../../i18n/format';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII } from '../../theme/tokens';
 import { ChartCard } from './ChartCard';
@@ -67,15 +68,14 @@ export function FocusChart(props: ChartProps): ReactElement {
   const { report, selectedPeriod } = props;
   const { t } = useTranslation();
   const axisMax = getFocusAxisMax(Math.max(...report.periods.map(({ focusMin }) => focusMin)));
-  const formatNumber = (value: number): string => t('progress.number', { value });
   const formatValue = ({ focusMin }: ProgressTotals): string =>
     t('dates.minutes', { count: focusMin });
 
   return (
-    <ChartCard title={t('progress.focus.title')} total={formatNumber(report.totals.focusMin)}>
+    <ChartCard title={t('progress.focus.title')} total={formatInteger(report.totals.focusMin)}>
       <ChartFrame
         {...props}
-        yLabels={[axisMax, axisMax / 2, 0].map(formatNumber)}
+        yLabels={[axisMax, axisMax / 2, 0].map(formatInteger)}
         formatValue={formatValue}
         note={report.totals.focusMin === 0 ? t('progress.focus.empty') : null}
         renderPlot={(width) => <Line {...props} width={width} axisMax={axisMax} />}
@@ -87,7 +87,7 @@ export function FocusChart(props: ChartProps): ReactElement {
       {isWeeklyRange(report.range) && (
         <WeekDays
           week={selectedPeriod}
-          formatFigure={({ focusMin }) => (focusMin > 0 ? formatNumber(focusMin) : null)}
+          formatFigure={({ focusMin }) => (focusMin > 0 ? formatInteger(focusMin) : null)}
           formatValue={formatValue}
         />
       )}

@@ -35,7 +35,7 @@ function LoadingCard(): ReactElement {
     <Card aria-busy style={styles.loading}>
       <ActivityIndicator aria-hidden color={colors.primary} />
       <AppText variant="detail" color="onSurfaceVariant">
-        {t('progress.loading')}
+        {t('storage.loadingHistory')}
       </AppText>
     </Card>
   );

@@ -9,7 +9,7 @@ import { CardSlice } from '../../components/rows/CardSlice';
 import { Touchable } from '../../components/Touchable';
 import { calculateStreak } from '../../domain/tasks/streak';
 import type { RepeatingTask } from '../../domain/tasks/task';
-import { joinFacts } from '../../i18n/format';
+import { formatInteger, joinFacts } from '../../i18n/format';
 import { useRootNavigation } from '../../navigation/routes';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { COLOR_BAR_WIDTH, ColorBar } from '../tasks/ColorBar';
@@ -31,7 +31,7 @@ export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactEleme
   const today = useVisibleState((state) => state.now.date);
   const streak = useMemo(() => calculateStreak(task, history, today), [history, task, today]);
   const streakColor = streak.currentStreak > 0 ? 'warning' : 'onSurfaceVariant';
-  const pausedText = task.paused ? t('progress.streaks.paused') : null;
+  const pausedText = task.paused ? t('tasks.status.paused') : null;
 
   return (
     <CardSlice isFirst={isFirst} isLast={isLast} dividerInset={TEXT_INSET}>
@@ -55,7 +55,7 @@ export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactEleme
         <View style={styles.streak}>
           <Icon icon={Flame} color={streakColor} />
           <AppText variant="cardTitle" color={streakColor}>
-            {t('progress.number', { value: streak.currentStreak })}
+            {formatInteger(streak.currentStreak)}
           </AppText>
         </View>
       </View>

@@ -52,7 +52,7 @@ export function WeekDays({ week, formatFigure, formatValue }: WeekDaysProps): Re
                 {...CELL_TEXT_PROPS}
                 style={styles.figure}
               >
-                {figure ?? t('progress.noValue')}
+                {figure ?? t('common.noValue')}
               </AppText>
             )}
           </View>

@@ -6,7 +6,7 @@ import {
 } from '../../domain/progress/progressReport';
 import { type CompletionCount, getCompletionPercent } from '../../domain/tasks/taskStatus';
 import { t } from '../../i18n';
-import { formatDate, formatRelativeDate } from '../../i18n/format';
+import { formatDate, formatPercent, formatRelativeDate } from '../../i18n/format';
 
 /** Periods between two axis labels. At these steps the labels fit a 320-wide screen. */
 const AXIS_LABEL_STEPS: Record<ProgressRange, number> = { days7: 1, days30: 7, weeks12: 3 };
@@ -20,9 +20,9 @@ export function formatDateRange(startDate: IsoDate, endDate: IsoDate): string {
 }
 
 /** Returns "50%", or null if nothing is due. */
-export function formatPercent(count: CompletionCount): string | null {
+export function formatCompletionRate(count: CompletionCount): string | null {
   const percent = getCompletionPercent(count);
-  return percent === null ? null : t('progress.percent', { percent });
+  return percent === null ? null : formatPercent(percent);
 }
 
 /** Returns "Wed 17 Mar" or "Week of 15 Mar". */

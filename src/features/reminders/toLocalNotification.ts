@@ -67,7 +67,7 @@ export function toLocalNotification(
     case 'phaseEnd':
       return {
         ...defaults,
-        title: t(`reminders.phaseFinished.${planned.timerState.phase}`),
+        title: t(`focus.finished.${planned.timerState.phase}`),
         body: t(`reminders.nextPhase.${getNextPhase(planned.timerState, settings)}`),
       };
     case 'renewal':

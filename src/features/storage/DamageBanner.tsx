@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Banner } from '../../components/Banner';
-import { getMonthStartDate } from '../../domain/dates/calendar';
-import { formatDate } from '../../i18n/format';
+import { formatMonths } from '../../i18n/format';
 import { listUnreadableMonths } from '../../storage/manifest';
 import { updateDeviceState } from '../../store/actions/deviceStateActions';
 import { useAppContext, useAppState } from '../../store/hooks';
@@ -20,10 +19,9 @@ export function DamageBanner(): ReactElement | null {
   const damageCount = recordCount + months.length;
   if (damageCount <= dismissedCount) return null;
 
-  const monthNames = months.map((month) => formatDate(getMonthStartDate(month), 'monthYear'));
   const sentences = [
     recordCount > 0 && t('storage.damage.records', { count: recordCount }),
-    months.length > 0 && t('storage.damage.months', { months: monthNames.join(', ') }),
+    months.length > 0 && t('storage.damage.months', { months: formatMonths(months) }),
     t('storage.damage.retained'),
   ];
   return (

@@ -10,7 +10,7 @@ import { ProgressRing } from '../../components/ProgressRing';
 import type { IsoDate } from '../../domain/dates/calendar';
 import { findNextTask } from '../../domain/tasks/dayPlan';
 import { getCompletionPercent } from '../../domain/tasks/taskStatus';
-import { formatTime, preventTimeWrap } from '../../i18n/format';
+import { formatPercent, formatTime, preventTimeWrap } from '../../i18n/format';
 import { useAppState, useSetting, useToday } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
 import { formatDayCount } from './formatDayCount';
@@ -50,7 +50,7 @@ export function DaySummary({ date }: { date: IsoDate }): ReactElement {
     }
     return (
       <AppText variant="label" isTabular maxFontSizeMultiplier={1}>
-        {t('today.percent', { percent })}
+        {formatPercent(percent)}
       </AppText>
     );
   }

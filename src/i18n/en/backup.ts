@@ -36,7 +36,6 @@ export const backup = {
     todoCount: 'To-dos',
     completionCount: 'Completions',
     focusSessionCount: 'Focus sessions',
-    count: '{{count, number}}',
     history: 'History',
     unreadableRecords_one: '1 entry in this file can’t be read and will not appear.',
     unreadableRecords_other:

@@ -7,6 +7,9 @@ export const common = {
   done: 'Done',
   minimize: 'Minimise',
   presets: 'Quick choices',
+  integer: '{{value, number}}',
+  percent: '{{percent}}%',
+  noValue: '–',
   labelWithValue: '{{label}}, {{value}}',
   calendar: {
     previousMonth: 'Previous month',

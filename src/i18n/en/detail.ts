@@ -3,8 +3,6 @@ export const detail = {
   streak: 'Streak',
   bestStreak: 'Best',
   focusMinutes: 'Focus min',
-  count: '{{count, number}}',
-  noValue: '–',
   status: 'Status',
   open: 'Open',
   lastDays: 'Last 14 days',

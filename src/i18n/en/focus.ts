@@ -19,10 +19,7 @@ export const focus = {
     pickerTitle: 'Focus on',
     today: 'Today',
   },
-  notificationsOff: {
-    message: 'Notifications are off, so you won’t be told when time is up.',
-    action: 'Open system settings',
-  },
+  notificationsOff: 'Notifications are off, so you won’t be told when time is up.',
   dialog: {
     stopTitle: 'Stop the timer?',
     switchTitle: 'Switch to “{{title}}”?',

@@ -6,10 +6,6 @@ export const progress = {
   thisWeek: 'This week',
   weekOf: 'Week of {{date}}',
   valueLabel: '{{period}}: {{value}}',
-  percent: '{{percent}}%',
-  number: '{{value, number}}',
-  noValue: '–',
-  loading: 'Loading your history…',
   empty: { title: 'No progress yet', message: 'Complete a task to start your chart.' },
   completion: {
     title: 'Completion',
@@ -27,7 +23,6 @@ export const progress = {
     title: 'Streaks',
     label: '{{title}}, current streak {{currentStreak}}, best {{bestStreak}}',
     best: 'Best {{value, number}}',
-    paused: 'Paused',
     loading: 'Counting your streaks…',
     empty: 'Add a repeating task to start a streak.',
   },

@@ -11,11 +11,6 @@ export const reminders = {
     title: 'Open Dayrung to keep your reminders coming',
     body: 'A task is coming up, and its reminder isn’t set yet.',
   },
-  phaseFinished: {
-    focus: 'Focus finished',
-    short: 'Break finished',
-    long: 'Long break finished',
-  },
   nextPhase: {
     focus: 'Time to focus',
     short: 'Time for a short break',

@@ -3,7 +3,6 @@ export const today = {
   settings: 'Settings',
   doneCount: '{{completedCount, number}} of {{dueCount, number}} done',
   plannedCount: '{{count, number}} planned',
-  percent: '{{percent}}%',
   nothingDue: 'Nothing due',
   next: 'Next: {{title}} at {{time}}',
   remaining: '{{count, number}} to go',

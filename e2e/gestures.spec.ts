@@ -7,10 +7,9 @@ import {
   loadSampleData,
   openTab,
   swipe,
+  SWIPE_DISTANCE,
   test,
 } from './previewPage';
-
-const SWIPE_DISTANCE = 140;
 
 test.beforeEach(({ page }) => loadSampleData(page));
 

@@ -1,10 +1,17 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { waitForLayout } from './emulation';
-import { clickButton, getRow, loadSampleData, openTab, swipe, test } from './previewPage';
+import {
+  clickButton,
+  getRow,
+  loadSampleData,
+  openTab,
+  swipe,
+  SWIPE_DISTANCE,
+  test,
+} from './previewPage';
 
 const ANIMATION_MS = 1500;
-const SWIPE_DISTANCE = 140;
 
 /** Returns the number of distinct values that `attribute` takes in `element` during `action`. */
 async function countAttributeValues(

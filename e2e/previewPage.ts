@@ -2,6 +2,8 @@ import { test as baseTest, expect, type Locator, type Page } from '@playwright/t
 
 const NOW = new Date('2027-03-17T10:06:00Z');
 const LAYOUT_TIMER_MS = 200;
+/** Long enough to trigger a row action or a week change. */
+export const SWIPE_DISTANCE = 140;
 
 export async function waitForPreview(page: Page) {
   await page.waitForFunction(() => window.dayrung !== undefined);

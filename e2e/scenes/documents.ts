@@ -1,4 +1,5 @@
 import { listDates } from '../../src/domain/dates/calendar';
+import { TASK_COLORS } from '../../src/domain/tasks/task';
 import {
   buildCompletions,
   buildFocusSession,
@@ -9,7 +10,6 @@ import {
 } from '../../test/factories';
 
 const TODAY = '2027-03-17';
-const COLORS = ['green', 'blue', 'purple', 'pink', 'orange', 'yellow', 'lime', 'gray'] as const;
 
 export const LONG_TITLE =
   'Review the quarterly budget with the whole team and write down all the decisions';
@@ -69,7 +69,7 @@ const STRESS_ROUTINES = Array.from({ length: 30 }, (_, index) =>
     reminderEnabled: true,
     reminderOffsetMin: 60,
     alarm: index % 2 === 0,
-    color: COLORS[index % COLORS.length],
+    color: TASK_COLORS[index % TASK_COLORS.length],
     recurrence: buildRecurrence({
       startDate: '2026-11-02',
       ...(index % 2 === 0 && { mode: 'weekdays', weekdays: [0, 1, 3, 4, 6] }),
@@ -84,7 +84,7 @@ const STRESS_TODOS = Array.from({ length: 20 }, (_, index) =>
     date: index < 2 ? '2026-11-25' : '2028-09-20',
     startTime: '23:30',
     durationMin: 90,
-    color: COLORS[index % COLORS.length],
+    color: TASK_COLORS[index % TASK_COLORS.length],
   }),
 );
 

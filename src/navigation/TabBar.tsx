@@ -12,7 +12,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { TouchTarget } from '../components/TouchTarget';
 import { useAppTheme } from '../theme/appTheme';
-import { RADII, SIZES, SPACING } from '../theme/tokens';
+import { DENSE_ROW_FONT_SCALE, RADII, SIZES, SPACING } from '../theme/tokens';
 import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
@@ -21,9 +21,6 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Todo: ListTodo,
   Progress: ChartColumn,
 };
-
-/** Four labels must fit side by side on a 320-wide screen. */
-const LABEL_MAX_FONT_SCALE = 1.15;
 
 /** iOS maps neither `tablist` nor `tab` to a trait, and Android throws on `tabbar`. */
 const BAR_ROLE_PROPS: ViewProps =
@@ -70,7 +67,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               variant="caption"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={DENSE_ROW_FONT_SCALE}
             >
               {t(`tasks.tabs.${name}`)}
             </AppText>

@@ -30,7 +30,9 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStack
   Name
 >;
 
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
 /** For components outside a screen file, which do not receive the `navigation` prop. */
-export function useRootNavigation(): NativeStackNavigationProp<RootStackParamList> {
+export function useRootNavigation(): RootNavigation {
   return useNavigation();
 }

@@ -15,7 +15,10 @@ export interface AppContext {
   runStorageJob<Result>(job: (storage: StorageContext) => Promise<Result>): Promise<Result>;
 }
 
-export function readNow({ clock, deviceSettings }: AppServices): ZonedNow {
+export function readNow({
+  clock,
+  deviceSettings,
+}: Pick<AppServices, 'clock' | 'deviceSettings'>): ZonedNow {
   return toZonedNow(clock.getEpochMs(), deviceSettings.getRegionalSettings().timeZone);
 }
 

@@ -78,6 +78,9 @@ export function getMaxFontScale(variant: TextVariant): number {
 /** The `maxFontSizeMultiplier` of text inside a shape that cannot grow, such as a calendar cell. */
 export const FIXED_SHAPE_FONT_SCALE = 1.4;
 
+/** The `maxFontSizeMultiplier` of labels that must fit side by side on a 320-wide screen. */
+export const DENSE_ROW_FONT_SCALE = 1.15;
+
 export const DURATIONS_MS = {
   press: 90,
   reducedMotionFade: 150,

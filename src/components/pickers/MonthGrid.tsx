@@ -13,13 +13,13 @@ import {
   type IsoDate,
   type IsoMonth,
   listDates,
-  listWeekdays,
   toIsoMonth,
 } from '../../domain/dates/calendar';
-import { formatDate, formatWeekday } from '../../i18n/format';
+import { formatDate } from '../../i18n/format';
 import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { WeekdayLabels } from '../WeekdayLabels';
 
 /** Every month has six rows, so paging never moves the arrows of a centered dialog. */
 const WEEK_COUNT = 6;
@@ -79,19 +79,8 @@ export function MonthGrid({
           onPress={() => onMonthChange(addMonths(month, 1))}
         />
       </View>
-      <View aria-hidden style={styles.weekdays}>
-        {listWeekdays(weekStart).map((weekday) => (
-          <AppText
-            key={weekday}
-            variant="tag"
-            color="onSurfaceVariant"
-            isCentered
-            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
-            style={styles.column}
-          >
-            {formatWeekday(weekday, 'weekdayShort')}
-          </AppText>
-        ))}
+      <View style={styles.weekdays}>
+        <WeekdayLabels firstWeekday={weekStart} />
       </View>
       {listWeeks(month, weekStart).map((dates) => (
         <View key={dates[0]} style={styles.week}>
@@ -108,7 +97,7 @@ export function MonthGrid({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  weekdays: { flexDirection: 'row', paddingVertical: SPACING.xs },
+  weekdays: { paddingVertical: SPACING.xs },
   week: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
 });

@@ -2,10 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../../theme/appTheme';
-import { RADII, SIZES, SPACING } from '../../theme/tokens';
+import { RADII, SIZES } from '../../theme/tokens';
 import { RowDivider } from './RowDivider';
-
-const CHECKBOX_ROW_INSET = SPACING.lg + SIZES.checkbox + SPACING.md;
+import { ROW_CONTROL_INSET } from './rowStyles';
 
 interface CardSliceProps {
   isFirst: boolean;
@@ -18,7 +17,7 @@ interface CardSliceProps {
 export function CardSlice({
   isFirst,
   isLast,
-  dividerInset = CHECKBOX_ROW_INSET,
+  dividerInset = ROW_CONTROL_INSET,
   children,
 }: CardSliceProps): ReactElement {
   const { colors } = useAppTheme();

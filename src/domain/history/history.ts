@@ -2,6 +2,9 @@ import { type IsoMonth, toIsoMonth } from '../dates/calendar';
 import type { CompletedTodo } from '../tasks/task';
 import { type Completion, type FocusSession, type Skip, toOccurrenceId } from './records';
 
+/** As a `startMonth`, selects the whole history: it sorts before every month. */
+export const ALL_MONTHS: IsoMonth = '';
+
 export interface HistoryRecords {
   completions: Completion[];
   skips: Skip[];
@@ -30,7 +33,7 @@ export function getTodoMonth({ date, completedAt }: CompletedTodo): IsoMonth {
 }
 
 /** Returns the records of `startMonth` and every later month, oldest first. */
-export function listMonthRecords(history: History, startMonth: IsoMonth = ''): HistoryRecords[] {
+export function listMonthRecords(history: History, startMonth = ALL_MONTHS): HistoryRecords[] {
   return Object.keys(history)
     .filter((month) => month >= startMonth)
     .sort()

@@ -5,20 +5,27 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { addDays, DAYS_PER_WEEK, listDates } from '../../domain/dates/calendar';
+import { WeekdayLabels } from '../../components/WeekdayLabels';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekday,
+  listDates,
+  toEpochDay,
+} from '../../domain/dates/calendar';
 import type { RepeatingTask } from '../../domain/tasks/task';
-import { formatDate } from '../../i18n/format';
 import { useRootNavigation } from '../../navigation/routes';
 import { useToday } from '../../store/hooks';
-import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { HistoryDay } from './HistoryDay';
 
 export function RecentHistoryCard({ task }: { task: RepeatingTask }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const today = useToday();
-  const earlierWeek = listDates(addDays(today, 1 - 2 * DAYS_PER_WEEK), DAYS_PER_WEEK);
-  const laterWeek = listDates(addDays(today, 1 - DAYS_PER_WEEK), DAYS_PER_WEEK);
+  const laterStartDate = addDays(today, 1 - DAYS_PER_WEEK);
+  const earlierWeek = listDates(addDays(laterStartDate, -DAYS_PER_WEEK), DAYS_PER_WEEK);
+  const laterWeek = listDates(laterStartDate, DAYS_PER_WEEK);
 
   return (
     <Card style={styles.card}>
@@ -34,20 +41,7 @@ export function RecentHistoryCard({ task }: { task: RepeatingTask }): ReactEleme
           onPress={() => navigation.navigate('TaskHistory', { taskId: task.id })}
         />
       </View>
-      <View aria-hidden style={styles.week}>
-        {laterWeek.map((date) => (
-          <AppText
-            key={date}
-            variant="tag"
-            color="onSurfaceVariant"
-            isCentered
-            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
-            style={styles.column}
-          >
-            {formatDate(date, 'weekdayShort')}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayLabels firstWeekday={getWeekday(toEpochDay(laterStartDate))} />
       {[earlierWeek, laterWeek].map((dates) => (
         <View key={dates[0]} style={styles.week}>
           {dates.map((date) => (

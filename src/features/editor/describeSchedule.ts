@@ -1,11 +1,10 @@
-import { addDays, type IsoDate } from '../../domain/dates/calendar';
+import { addDays, type IsoDate, SHORTEST_MONTH_DAY_COUNT } from '../../domain/dates/calendar';
 import { isSameSchedule, listNextDates } from '../../domain/tasks/schedule';
 import type { RepeatingTask, Task } from '../../domain/tasks/task';
 import { t } from '../../i18n';
 import { formatShortDate } from '../../i18n/format';
 
 const PREVIEW_DATE_COUNT = 3;
-const SHORTEST_MONTH_DAY_COUNT = 28;
 
 function formatNextDate(date: IsoDate, today: IsoDate): string {
   if (date === today) return t('editor.nextToday');

@@ -7,14 +7,18 @@ import { Touchable } from '../../components/Touchable';
 import type { IsoDate } from '../../domain/dates/calendar';
 import type { PeriodProgress, ProgressReport } from '../../domain/progress/progressReport';
 import { useAppTheme } from '../../theme/appTheme';
-import { RADII, SIZES, SPACING, TYPE_SCALE } from '../../theme/tokens';
+import { DENSE_ROW_FONT_SCALE, RADII, SIZES, SPACING, TYPE_SCALE } from '../../theme/tokens';
 import { PLOT_HEIGHT, PLOT_PADDING } from './chartLayout';
 import { formatPeriodName, listAxisLabels } from './progressText';
 
 const Y_AXIS_WIDTH = 36;
 const X_LABEL_WIDTH = 56;
 const X_AXIS_HEIGHT = 18;
-const AXIS_TEXT_PROPS = { variant: 'axis', numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
+const AXIS_TEXT_PROPS = {
+  variant: 'axis',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: DENSE_ROW_FONT_SCALE,
+} as const;
 
 export interface ChartProps {
   report: ProgressReport;
@@ -103,7 +107,7 @@ export function ChartFrame({
             variant="detail"
             color="onSurfaceVariant"
             isCentered
-            maxFontSizeMultiplier={AXIS_TEXT_PROPS.maxFontSizeMultiplier}
+            maxFontSizeMultiplier={DENSE_ROW_FONT_SCALE}
             style={[styles.note, { backgroundColor: colors.surface }]}
           >
             {note}

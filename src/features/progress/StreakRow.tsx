@@ -6,16 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { CardSlice } from '../../components/rows/CardSlice';
+import { rowStyles } from '../../components/rows/rowStyles';
 import { Touchable } from '../../components/Touchable';
 import { calculateStreak } from '../../domain/tasks/streak';
 import type { RepeatingTask } from '../../domain/tasks/task';
 import { formatInteger, joinFacts } from '../../i18n/format';
 import { useRootNavigation } from '../../navigation/routes';
-import { SIZES, SPACING } from '../../theme/tokens';
-import { COLOR_BAR_WIDTH, ColorBar } from '../tasks/ColorBar';
+import { SPACING } from '../../theme/tokens';
+import { COLOR_BAR_ROW_INSET, ColorBar } from '../tasks/ColorBar';
 import { useVisibleState } from './useVisibleState';
-
-const TEXT_INSET = SPACING.lg + COLOR_BAR_WIDTH + SPACING.md;
 
 interface StreakRowProps {
   task: RepeatingTask;
@@ -34,7 +33,7 @@ export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactEleme
   const pausedText = task.paused ? t('tasks.status.paused') : null;
 
   return (
-    <CardSlice isFirst={isFirst} isLast={isLast} dividerInset={TEXT_INSET}>
+    <CardSlice isFirst={isFirst} isLast={isLast} dividerInset={COLOR_BAR_ROW_INSET}>
       <Touchable
         aria-label={t('progress.streaks.label', { title: task.title, ...streak })}
         accessibilityHint={pausedText ?? undefined}
@@ -42,7 +41,7 @@ export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactEleme
         style={StyleSheet.absoluteFill}
       />
       {/* The target's name states the figures in words, which the flame icon cannot. */}
-      <View aria-hidden style={styles.row}>
+      <View aria-hidden style={[rowStyles.taskRow, styles.content]}>
         <ColorBar color={task.color} />
         <View style={styles.text}>
           <AppText variant="rowTitle" numberOfLines={3}>
@@ -64,15 +63,7 @@ export function StreakRow({ task, isFirst, isLast }: StreakRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.taskRow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
-    pointerEvents: 'none',
-  },
+  content: { pointerEvents: 'none' },
   text: { flex: 1 },
   streak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -7,9 +7,9 @@ import { DAYS_PER_WEEK, getDayOfMonth, listDates } from '../../domain/dates/cale
 import type { DayProgress, PeriodProgress } from '../../domain/progress/progressReport';
 import { formatDate } from '../../i18n/format';
 import { useAppTheme } from '../../theme/appTheme';
-import { RADII, SPACING } from '../../theme/tokens';
+import { DENSE_ROW_FONT_SCALE, RADII, SPACING } from '../../theme/tokens';
 
-const CELL_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+const CELL_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: DENSE_ROW_FONT_SCALE };
 
 interface WeekDaysProps {
   week: PeriodProgress;

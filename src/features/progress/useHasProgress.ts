@@ -1,6 +1,6 @@
+import { ALL_MONTHS } from '../../domain/history/history';
 import { hasProgress } from '../../domain/progress/progressReport';
 import { listUnloadedSegments } from '../../storage/manifest';
-import { ALL_MONTHS } from '../../store/actions/historyActions';
 import { useVisibleState } from './useVisibleState';
 
 /** False until the user has completed a task or focused. A stored month counts without being read. */

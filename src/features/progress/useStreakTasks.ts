@@ -1,9 +1,10 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 
+import { ALL_MONTHS } from '../../domain/history/history';
 import type { RepeatingTask } from '../../domain/tasks/task';
 import { groupRepeatingTasks } from '../../domain/tasks/taskGroups';
 import { listUnloadedSegments } from '../../storage/manifest';
-import { ALL_MONTHS, loadHistory } from '../../store/actions/historyActions';
+import { loadHistory } from '../../store/actions/historyActions';
 import { useAppContext } from '../../store/hooks';
 import { useVisibleState } from './useVisibleState';
 

@@ -1,12 +1,8 @@
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-
 import type { NotificationSubject } from '../../domain/reminders/notificationId';
 import { findTask } from '../../domain/tasks/taskCollection';
-import type { RootStackParamList } from '../../navigation/routes';
+import type { RootNavigation } from '../../navigation/routes';
 import { selectDate } from '../../store/actions/dateActions';
 import type { AppContext } from '../../store/appContext';
-
-type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
 /** Does nothing while an editor is in the stack, because it may hold unsaved text. */
 export function openToday(context: AppContext, navigation: RootNavigation): void {

@@ -5,7 +5,9 @@ import type { TaskColor } from '../../domain/tasks/task';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/tokens';
 
-export const COLOR_BAR_WIDTH = 4;
+const COLOR_BAR_WIDTH = 4;
+/** The left edge of the text in a row that starts with a `ColorBar`. */
+export const COLOR_BAR_ROW_INSET = SPACING.lg + COLOR_BAR_WIDTH + SPACING.md;
 
 /** A task's color as a vertical bar, as high as the text beside it. */
 export function ColorBar({ color }: { color: TaskColor }): ReactElement {

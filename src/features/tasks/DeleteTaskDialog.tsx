@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { ALL_MONTHS } from '../../domain/history/history';
 import type { Task } from '../../domain/tasks/task';
-import { ALL_MONTHS } from '../../store/actions/historyActions';
 import { useIsHistoryLoaded } from '../../store/useIsHistoryLoaded';
 
 interface DeleteTaskDialogProps {

@@ -9,15 +9,12 @@ import type { RepeatingTask } from '../../domain/tasks/task';
 import { countCompletions, getTaskStatus } from '../../domain/tasks/taskStatus';
 import { formatShortDate, formatTime, joinFacts } from '../../i18n/format';
 import { useAppContext, useAppState, useSetting, useToday } from '../../store/hooks';
-import { SPACING } from '../../theme/tokens';
-import { COLOR_BAR_WIDTH, ColorBar } from './ColorBar';
+import { COLOR_BAR_ROW_INSET, ColorBar } from './ColorBar';
 import { StatusDots } from './StatusDots';
 import { createPauseCommand } from './taskCommands';
 import { TaskRow } from './TaskRow';
 import { type RowPosition, TaskSlice } from './TaskSlice';
 import { formatRecurrence } from './taskText';
-
-const DIVIDER_INSET = SPACING.lg + COLOR_BAR_WIDTH + SPACING.md;
 
 export const RepeatingRow = memo(function RepeatingRow({
   task,
@@ -49,7 +46,7 @@ export const RepeatingRow = memo(function RepeatingRow({
   }
 
   return (
-    <TaskSlice task={task} dividerInset={DIVIDER_INSET} {...position}>
+    <TaskSlice task={task} dividerInset={COLOR_BAR_ROW_INSET} {...position}>
       {(deleteCommand) => (
         <TaskRow
           task={task}

@@ -4,6 +4,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { useTextScaledWindow } from '../../components/layout/useTextScaledWindow';
+import { ROW_CONTROL_INSET, rowStyles } from '../../components/rows/rowStyles';
 import { SwipeRow } from '../../components/rows/SwipeRow';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
@@ -11,13 +12,10 @@ import type { Task } from '../../domain/tasks/task';
 import { useRootNavigation } from '../../navigation/routes';
 import { useAppTheme } from '../../theme/appTheme';
 import type { ColorToken } from '../../theme/colors';
-import { SIZES, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { useIsPermissionMissing } from '../reminders/useIsPermissionMissing';
 import type { TaskCommand } from './taskCommands';
 import { TaskDetails } from './TaskDetails';
-
-/** The space that a 48-wide control takes at either end of the row. */
-const CONTROL_INSET = SPACING.lg + SIZES.checkbox + SPACING.md;
 
 interface TaskRowProps {
   task: Task;
@@ -95,9 +93,9 @@ export function TaskRow({
           onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
           onLongPress={focusCommand.onTrigger}
           style={[
-            styles.row,
-            Boolean(leadingControl) && { paddingLeft: CONTROL_INSET },
-            Boolean(trailingControl) && { paddingRight: CONTROL_INSET },
+            rowStyles.taskRow,
+            Boolean(leadingControl) && { paddingLeft: ROW_CONTROL_INSET },
+            Boolean(trailingControl) && { paddingRight: ROW_CONTROL_INSET },
           ]}
         >
           {leading}
@@ -132,14 +130,6 @@ export function TaskRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.taskRow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
-  },
   text: { flex: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
   stackedTrailing: { alignItems: 'flex-start', paddingTop: 6, paddingBottom: SPACING.xs },

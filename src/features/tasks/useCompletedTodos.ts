@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
+import { ALL_MONTHS } from '../../domain/history/history';
 import type { CompletedTodo } from '../../domain/tasks/task';
 import { listCompletedTodos } from '../../domain/tasks/taskGroups';
-import { ALL_MONTHS } from '../../store/actions/historyActions';
 import { useAppState } from '../../store/hooks';
 import { selectCompletedTodoCount } from '../../store/selectors';
 import { useIsHistoryLoaded } from '../../store/useIsHistoryLoaded';

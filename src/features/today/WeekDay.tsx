@@ -11,14 +11,12 @@ import { formatDate } from '../../i18n/format';
 import { selectDate } from '../../store/actions/dateActions';
 import { useAppContext, useToday } from '../../store/hooks';
 import { useAppTheme } from '../../theme/appTheme';
-import { RADII, SPACING } from '../../theme/tokens';
+import { DENSE_ROW_FONT_SCALE, RADII, SPACING } from '../../theme/tokens';
 import { formatDayCount } from './formatDayCount';
 import { useDayCount } from './useDayCount';
 
 const RING_SIZE = 29;
 const RING_STROKE_WIDTH = 2.5;
-/** Seven days must fit side by side on a 320-wide screen. */
-const MAX_FONT_SCALE = 1.15;
 
 export function WeekDay({
   date,
@@ -52,7 +50,7 @@ export function WeekDay({
         <AppText
           variant="tag"
           color={isSelected || date === today ? 'onPrimaryContainer' : 'onSurfaceVariant'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={DENSE_ROW_FONT_SCALE}
         >
           {formatDate(date, 'weekdayShort')}
         </AppText>
@@ -64,7 +62,7 @@ export function WeekDay({
           <AppText
             variant="label"
             color={isFuture && !isSelected ? 'onSurfaceVariant' : 'onSurface'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={DENSE_ROW_FONT_SCALE}
           >
             {getDayOfMonth(date)}
           </AppText>

@@ -1,10 +1,10 @@
 import { PixelRatio } from 'react-native';
 import type { WidgetRepresentation, WidgetTaskHandler } from 'react-native-android-widget';
 
-import { toZonedNow } from '../../domain/dates/zonedTime';
 import type { WidgetSnapshot } from '../../domain/widget/widgetSnapshot';
 import type { AppServices } from '../../services/appServices';
 import { loadSnapshots } from '../../services/widgetUpdater/snapshotStorage';
+import { readNow } from '../../store/appContext';
 import { COLOR_SCHEMES } from '../../theme/colors';
 import { TodayWidget } from './TodayWidget';
 import { calculateLayout, type WidgetSize } from './widgetLayout';
@@ -13,11 +13,11 @@ export type WidgetServices = Pick<AppServices, 'keyValueStore' | 'clock' | 'devi
 
 /** Renders the snapshot for the current date. The launcher picks the light or the dark tree. */
 export function renderCurrentSnapshot(
-  { clock, deviceSettings }: WidgetServices,
+  services: WidgetServices,
   snapshots: WidgetSnapshot[],
   size: WidgetSize,
 ): WidgetRepresentation {
-  const { date } = toZonedNow(clock.getEpochMs(), deviceSettings.getRegionalSettings().timeZone);
+  const { date } = readNow(services);
   const props = {
     date,
     snapshot: snapshots.find((snapshot) => snapshot.date === date) ?? null,

@@ -1,4 +1,4 @@
-import type { IsoMonth } from '../../domain/dates/calendar';
+import { ALL_MONTHS } from '../../domain/history/history';
 import type { ProgressReporter } from '../../domain/progressReporter';
 import { mergeSegment, readSegment, type StoredData } from '../../storage/loadData';
 import {
@@ -10,9 +10,6 @@ import {
 import type { ParsedRecords } from '../../storage/recordLists';
 import type { StorageContext } from '../../storage/storageContext';
 import type { AppContext } from '../appContext';
-
-/** As a `startMonth`, selects the whole history. */
-export const ALL_MONTHS: IsoMonth = '';
 
 /** Each batch is one storage job and one state update, so a save waits for one batch at most. */
 const SEGMENTS_PER_BATCH = 6;

@@ -17,6 +17,8 @@ import { TodayWidget } from '../../src/features/widget/TodayWidget';
 import { calculateLayout } from '../../src/features/widget/widgetLayout';
 import { COLOR_SCHEMES, type ColorSchemeName } from '../../src/theme/colors';
 
+const FONT_SCALE = 1;
+
 interface WidgetPreviewProps {
   /** The current date, which the widget also prints when `snapshot` is null. */
   date: IsoDate;
@@ -24,7 +26,6 @@ interface WidgetPreviewProps {
   colorScheme: ColorSchemeName;
   width: number;
   height: number;
-  fontScale?: number;
 }
 
 function convertLength(length: FlexWidgetStyle['width']): DimensionValue | undefined {
@@ -74,13 +75,13 @@ function convertNode(node: ReactNode): ReactNode {
 
 /** Draws the widget's own element tree with React Native views. */
 export function WidgetPreview(props: WidgetPreviewProps): JSX.Element {
-  const { date, snapshot, colorScheme, width, height, fontScale = 1 } = props;
+  const { date, snapshot, colorScheme, width, height } = props;
   const widget = (
     <TodayWidget
       date={date}
       snapshot={snapshot}
       colors={COLOR_SCHEMES[colorScheme]}
-      layout={calculateLayout({ width, height }, fontScale)}
+      layout={calculateLayout({ width, height }, FONT_SCALE)}
     />
   );
 

@@ -37,7 +37,6 @@ interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
-  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -49,7 +48,6 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isBusy = false,
-  'aria-label': accessibleName = label,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
@@ -61,7 +59,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={accessibleName}
+      aria-label={label}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
       pressedColor={isPrimary ? 'shadow' : 'pressed'}

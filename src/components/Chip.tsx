@@ -13,12 +13,10 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   /** With `button`, `isSelected` only sets the colors. */
-  role?: 'radio' | 'checkbox' | 'button';
+  role?: 'radio' | 'button';
   trailingIcon?: LucideIcon;
   /** Shares the free width of its row with the other chips. */
   isStretched?: boolean;
-  isDisabled?: boolean;
-  'aria-label'?: string;
 }
 
 export function Chip({
@@ -28,17 +26,14 @@ export function Chip({
   role = 'radio',
   trailingIcon,
   isStretched = false,
-  isDisabled,
-  'aria-label': accessibleName = label,
 }: ChipProps): ReactElement {
   const { colors } = useAppTheme();
   const contentColor = isSelected ? 'onPrimaryContainer' : 'onSurface';
   return (
     <TouchTarget
       role={role}
-      aria-label={accessibleName}
+      aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.target, isStretched && styles.stretchedTarget]}
     >

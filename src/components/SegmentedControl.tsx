@@ -15,7 +15,6 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string; icon?: LucideIcon }[];
   value: Value;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -23,7 +22,6 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   // Large labels need widths that follow their length.
@@ -39,7 +37,6 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={[styles.segment, { flexBasis }]}
           >

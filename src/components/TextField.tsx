@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAppTheme } from '../theme/appTheme';
@@ -18,7 +18,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   variant?: keyof typeof TEXT_VARIANTS;
   error?: string | null;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({

@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../AppText';
-import { FieldError } from '../FieldError';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import type { Tone } from '../tones';
@@ -21,13 +20,11 @@ interface MenuRowProps {
   /** Replaces the text of `value`, which stays in the accessible name. Must not be pressable. */
   trailing?: ReactNode;
   hint?: string;
-  error?: string | null;
   tone?: Tone;
   /** Makes the row a button. */
   onPress?: () => void;
   /** False for a command that acts at once instead of opening something. */
   hasChevron?: boolean;
-  isDisabled?: boolean;
 }
 
 export function MenuRow({
@@ -36,11 +33,9 @@ export function MenuRow({
   value,
   trailing,
   hint,
-  error,
   tone,
   onPress,
   hasChevron = true,
-  isDisabled,
 }: MenuRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const accessibleName = [label, value, hint].filter(Boolean).join(', ');
@@ -67,29 +62,23 @@ export function MenuRow({
     </>
   );
 
+  if (!onPress) {
+    return (
+      <View accessible style={rowStyles.row}>
+        {content}
+      </View>
+    );
+  }
+
   return (
-    <View>
-      {onPress ? (
-        <Touchable
-          aria-label={accessibleName}
-          isDisabled={isDisabled}
-          onPress={onPress}
-          style={rowStyles.row}
-        >
-          {content}
-          {hasChevron && (
-            <View style={styles.chevron}>
-              <Icon icon={ChevronRight} size="sm" color="onSurfaceVariant" />
-            </View>
-          )}
-        </Touchable>
-      ) : (
-        <View accessible style={rowStyles.row}>
-          {content}
+    <Touchable aria-label={accessibleName} onPress={onPress} style={rowStyles.row}>
+      {content}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} size="sm" color="onSurfaceVariant" />
         </View>
       )}
-      <FieldError message={error} style={rowStyles.error} />
-    </View>
+    </Touchable>
   );
 }
 

@@ -2,13 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OPACITY, SIZES, SPACING } from '../../theme/tokens';
+import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
 import { IconTile } from '../IconTile';
 import type { Tone } from '../tones';
 import { Touchable } from '../Touchable';
-import { rowStyles } from './rowStyles';
+import { ROW_LABEL_INSET, rowStyles } from './rowStyles';
 import { SwitchIndicator } from './SwitchIndicator';
 
 interface SwitchRowProps {
@@ -21,7 +21,6 @@ interface SwitchRowProps {
   /** A separate control between the label and the switch. */
   accessory?: ReactNode;
   error?: string | null;
-  isDisabled?: boolean;
 }
 
 /** The press target lies behind the content, so `accessory` is not nested inside it. */
@@ -34,15 +33,14 @@ export function SwitchRow({
   tone,
   accessory,
   error,
-  isDisabled = false,
 }: SwitchRowProps): ReactElement {
-  const pressProps = { isDisabled, onPress: () => onChange(!isOn) };
+  const handlePress = (): void => onChange(!isOn);
   return (
     <View>
       <View>
         {accessory ? (
           <Touchable
-            {...pressProps}
+            onPress={handlePress}
             aria-hidden
             accessible={false}
             tabIndex={-1}
@@ -50,7 +48,7 @@ export function SwitchRow({
           />
         ) : null}
         <Touchable
-          {...pressProps}
+          onPress={handlePress}
           role="switch"
           aria-label={label}
           aria-checked={isOn}
@@ -58,7 +56,7 @@ export function SwitchRow({
           // VoiceOver activates the center of an element, which must not be the accessory.
           style={accessory ? styles.trailingTarget : StyleSheet.absoluteFill}
         />
-        <View style={[rowStyles.row, styles.container, isDisabled && styles.disabled]}>
+        <View style={[rowStyles.row, styles.container]}>
           <View style={styles.decoration}>
             <IconTile icon={icon} tone={tone} />
           </View>
@@ -76,7 +74,7 @@ export function SwitchRow({
           <SwitchIndicator isOn={isOn} />
         </View>
       </View>
-      <FieldError message={error} style={rowStyles.error} />
+      <FieldError message={error} style={styles.error} />
     </View>
   );
 }
@@ -91,7 +89,7 @@ const styles = StyleSheet.create({
   },
   container: { pointerEvents: 'box-none' },
   decoration: { pointerEvents: 'none' },
-  disabled: { opacity: OPACITY.disabled },
+  error: { paddingLeft: ROW_LABEL_INSET, paddingRight: SPACING.lg, paddingBottom: SPACING.md },
   body: { flex: 1, rowGap: SPACING.sm, paddingVertical: 10 },
   text: { maxWidth: '100%' },
   // The accessory's target extends into the padding of `body`, so the row keeps its height.

@@ -32,5 +32,4 @@ export const rowStyles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  error: { paddingLeft: ROW_LABEL_INSET, paddingRight: SPACING.lg, paddingBottom: SPACING.md },
 });

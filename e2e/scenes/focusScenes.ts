@@ -5,7 +5,7 @@ import { LONG_TITLE, STRESS_DOCUMENT } from './documents';
 import { clickButtons, denyPermission, openTask, type Scene } from './scene';
 
 /** `duration` is `mm:ss`. */
-async function focusFor(page: Page, duration: string, title = 'Deep work') {
+async function runFocusPhase(page: Page, duration: string, title = 'Deep work') {
   await clickButton(page, `Start focus on ${title}`);
   await page.getByRole('button', { name: 'Pause', exact: true }).waitFor();
   await page.clock.fastForward(duration);
@@ -19,7 +19,7 @@ export const FOCUS_SCENES: Scene[] = [
   },
   {
     name: 'focus-running',
-    steps: (page) => focusFor(page, '06:15'),
+    steps: (page) => runFocusPhase(page, '06:15'),
     expectedText: 'Short break at',
     isLong: true,
   },
@@ -27,20 +27,20 @@ export const FOCUS_SCENES: Scene[] = [
     name: 'focus-paused-permission-denied',
     async steps(page) {
       await denyPermission(page);
-      await focusFor(page, '06:15');
+      await runFocusPhase(page, '06:15');
       await clickButton(page, 'Pause');
     },
     expectedText: 'Resume when',
   },
   {
     name: 'focus-finished',
-    steps: (page) => focusFor(page, '25:05'),
+    steps: (page) => runFocusPhase(page, '25:05'),
     expectedText: 'Focus finished',
   },
   {
     name: 'focus-finished-pill',
     async steps(page) {
-      await focusFor(page, '25:05');
+      await runFocusPhase(page, '25:05');
       await clickButton(page, 'Minimise');
     },
     expectedText: 'Time’s up',
@@ -48,7 +48,7 @@ export const FOCUS_SCENES: Scene[] = [
   {
     name: 'focus-break',
     async steps(page) {
-      await focusFor(page, '25:05');
+      await runFocusPhase(page, '25:05');
       await clickButton(page, 'Start');
       await page.clock.fastForward('01:30');
     },
@@ -57,7 +57,7 @@ export const FOCUS_SCENES: Scene[] = [
   {
     name: 'focus-stop',
     async steps(page) {
-      await focusFor(page, '10:00');
+      await runFocusPhase(page, '10:00');
       await clickButton(page, 'Stop');
     },
     expectedText: 'Keep session',
@@ -70,7 +70,7 @@ export const FOCUS_SCENES: Scene[] = [
   {
     name: 'focus-switch',
     async steps(page) {
-      await focusFor(page, '10:00');
+      await runFocusPhase(page, '10:00');
       await clickButton(page, 'Minimise');
       await openTask(page, 'Lunch walk');
       await clickButton(page, 'Start focus');
@@ -85,7 +85,7 @@ export const FOCUS_SCENES: Scene[] = [
   {
     name: 'focus-stress',
     document: STRESS_DOCUMENT,
-    steps: (page) => focusFor(page, '02:00', LONG_TITLE),
+    steps: (page) => runFocusPhase(page, '02:00', LONG_TITLE),
     expectedText: 'Interval 1 of 8',
   },
 ];

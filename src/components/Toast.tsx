@@ -29,8 +29,8 @@ export function Toast({ message, action, onExpire }: ToastProps): ReactElement {
   const timeoutMs = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
   const handleTimeout = useEffectEvent(onExpire);
   useEffect(() => {
-    const timer = setTimeout(() => handleTimeout(), timeoutMs);
-    return () => clearTimeout(timer);
+    const expiryTimeout = setTimeout(() => handleTimeout(), timeoutMs);
+    return () => clearTimeout(expiryTimeout);
   }, [timeoutMs]);
 
   return (

@@ -31,7 +31,7 @@ export function FocusScreen({ navigation, route }: RootScreenProps<'Focus'>): Re
   // Nothing is stored before the first Start, so leaving the screen leaves no timer behind.
   const [draftTaskId, setDraftTaskId] = useState<string | null>(null);
   const timer = storedTimer ?? createTimer(settings, draftTaskId);
-  const [isStopDialogOpen, setStopDialogOpen] = useState(false);
+  const [isStopDialogOpen, setIsStopDialogOpen] = useState(false);
 
   const clearRequest = useCallback(() => navigation.setParams({ taskId: undefined }), [navigation]);
   const requestedTask = useStartRequest(route.params?.taskId, clearRequest);
@@ -49,7 +49,7 @@ export function FocusScreen({ navigation, route }: RootScreenProps<'Focus'>): Re
   }
 
   function handleStop(shouldKeepSession: boolean): void {
-    setStopDialogOpen(false);
+    setIsStopDialogOpen(false);
     stopFocusTimer(context, shouldKeepSession);
     navigation.goBack();
   }
@@ -71,7 +71,7 @@ export function FocusScreen({ navigation, route }: RootScreenProps<'Focus'>): Re
           <TimerControls
             timer={timer}
             hasStarted={storedTimer !== null}
-            onStop={() => setStopDialogOpen(true)}
+            onStop={() => setIsStopDialogOpen(true)}
           />
           <NotificationsOffNote />
         </View>
@@ -83,7 +83,7 @@ export function FocusScreen({ navigation, route }: RootScreenProps<'Focus'>): Re
           title={t('focus.dialog.stopTitle')}
           endLabel={t('focus.dialog.stop')}
           onEnd={handleStop}
-          onCancel={() => setStopDialogOpen(false)}
+          onCancel={() => setIsStopDialogOpen(false)}
         />
       )}
       {requestedTask && (

@@ -5,7 +5,7 @@ const listeners = new Set<() => void>();
 let systemSubscription: EmitterSubscription | undefined;
 let isMotionReduced = false;
 
-function setMotionReduced(isEnabled: boolean): void {
+function setIsMotionReduced(isEnabled: boolean): void {
   isMotionReduced = isEnabled;
   listeners.forEach((listener) => listener());
 }
@@ -14,9 +14,9 @@ function subscribe(listener: () => void): () => void {
   if (listeners.size === 0) {
     systemSubscription = AccessibilityInfo.addEventListener(
       'reduceMotionChanged',
-      setMotionReduced,
+      setIsMotionReduced,
     );
-    void AccessibilityInfo.isReduceMotionEnabled().then(setMotionReduced);
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
   }
   listeners.add(listener);
 

@@ -37,18 +37,18 @@ export function WheelColumn({
   const isMotionReduced = useReducedMotion();
   const [initialOffset] = useState({ x: 0, y: selectedIndex * WHEEL_ROW_HEIGHT });
   const scrollViewRef = useRef<ScrollView>(null);
-  const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const idleTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   // The rows that a programmatic scroll passes must not become the value.
   const scrollSource = useRef<'drag' | 'program' | null>(null);
 
-  useEffect(() => () => clearTimeout(idleTimer.current), []);
+  useEffect(() => () => clearTimeout(idleTimeout.current), []);
 
   function clampIndex(index: number): number {
     return Math.min(items.length - 1, Math.max(0, index));
   }
 
   function selectIndex(index: number): void {
-    clearTimeout(idleTimer.current);
+    clearTimeout(idleTimeout.current);
     scrollSource.current = 'program';
     onSelect(index);
     scrollViewRef.current?.scrollTo({ y: index * WHEEL_ROW_HEIGHT, animated: !isMotionReduced });
@@ -60,8 +60,8 @@ export function WheelColumn({
     if (scrollSource.current !== 'program') onSelect(index);
 
     // `snapToInterval` applies to touch only. A mouse wheel or a key can stop between rows.
-    clearTimeout(idleTimer.current);
-    idleTimer.current = setTimeout(() => {
+    clearTimeout(idleTimeout.current);
+    idleTimeout.current = setTimeout(() => {
       if (scrollSource.current === 'drag') return;
       scrollSource.current = null;
       if (Math.abs(offset - index * WHEEL_ROW_HEIGHT) > 1) selectIndex(index);

@@ -11,7 +11,7 @@ interface MessageStep {
   title: string;
   message: string;
   details?: ReactNode;
-  /** Makes the message a question. */
+  /** Replaces OK with a confirm button and Cancel. */
   confirmation?: { label: string; onConfirm: () => void };
 }
 

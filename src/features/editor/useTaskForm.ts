@@ -10,7 +10,7 @@ import { t } from '../../i18n';
 
 type ErrorCode = NonNullable<TaskDraftErrors[keyof TaskDraftErrors]>;
 
-/** A field that is merely not filled in yet shows its error only after Save. */
+/** An empty required field shows its error only after Save. */
 const DEFERRED_ERRORS: ErrorCode[] = ['titleRequired', 'weekdayRequired'];
 
 export interface TaskForm {

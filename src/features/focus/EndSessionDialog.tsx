@@ -19,7 +19,7 @@ interface EndSessionDialogProps {
   onCancel: () => void;
 }
 
-/** Asks before a phase is cut short. The timer keeps running, and the message follows it. */
+/** Confirms ending a phase early. The timer keeps running, and the message updates with it. */
 export function EndSessionDialog({
   timer,
   title,

@@ -54,13 +54,13 @@ export function LinkedTaskButton({ taskId, onSelect }: LinkedTaskButtonProps): R
   const { t } = useTranslation();
   const { isShort } = useTextScaledWindow();
   const task = useTask(taskId);
-  const [isPickerOpen, setPickerOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <>
       <TouchTarget
         aria-label={task ? t('focus.task.label', { title: task.title }) : t('focus.task.choose')}
-        onPress={() => setPickerOpen(true)}
+        onPress={() => setIsPickerOpen(true)}
         style={styles.button}
       >
         <AppText
@@ -78,7 +78,7 @@ export function LinkedTaskButton({ taskId, onSelect }: LinkedTaskButtonProps): R
         <TaskPickerDialog
           linkedTask={task}
           onSelect={onSelect}
-          onClose={() => setPickerOpen(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

@@ -17,7 +17,7 @@ import { WeekDays } from './WeekDays';
 
 const MAX_PERCENT = 100;
 /** The shortest bar, which makes 0% differ from a period with nothing due. */
-const STUB_PERCENT = 4;
+const MIN_BAR_PERCENT = 4;
 const BAR_WIDTH_FRACTION = 0.64;
 // With a `pointerConfig` the library wraps the bars in a View instead of a focusable Pressable.
 const POINTER_CONFIG = {};
@@ -32,7 +32,7 @@ function Bars({ report, selectedPeriod, width }: BarsProps): ReactElement {
   const bars = report.periods.map((period) => {
     const percent = getCompletionPercent(period);
     return {
-      value: percent === null ? 0 : Math.max(percent, STUB_PERCENT),
+      value: percent === null ? 0 : Math.max(percent, MIN_BAR_PERCENT),
       frontColor: period === selectedPeriod ? colors.primary : colors.primaryMuted,
     };
   });

@@ -18,7 +18,7 @@ export function DeleteTaskDialog({
   onCancel,
 }: DeleteTaskDialogProps): ReactElement {
   const { t } = useTranslation();
-  // A deletion needs the whole history, which loads while the user reads the question.
+  // A deletion needs the whole history, which loads while the dialog is open.
   const isHistoryLoaded = useIsHistoryLoaded(ALL_MONTHS);
   return (
     <ConfirmDialog

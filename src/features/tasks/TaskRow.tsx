@@ -15,7 +15,7 @@ import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { useIsPermissionMissing } from '../reminders/useIsPermissionMissing';
 import type { TaskCommand } from './taskCommands';
-import { TaskDetails } from './TaskDetails';
+import { TaskRowSubtitle } from './TaskRowSubtitle';
 
 interface TaskRowProps {
   task: Task;
@@ -112,11 +112,11 @@ export function TaskRow({
             >
               {task.title}
             </AppText>
-            <TaskDetails text={detail} color={detailColor} reminder={reminder}>
+            <TaskRowSubtitle text={detail} color={detailColor} reminder={reminder}>
               {tag !== undefined && (
                 <Tag label={tag} tone={appearance === 'current' ? 'primary' : 'neutral'} />
               )}
-            </TaskDetails>
+            </TaskRowSubtitle>
             {isNarrow && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
           </View>
           {!isNarrow && trailing}

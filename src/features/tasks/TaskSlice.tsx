@@ -25,7 +25,7 @@ interface TaskSliceProps extends RowPosition {
   children: (deleteCommand: TaskCommand) => ReactNode;
 }
 
-/** A task's part of a list card: its entrance, and its deletion with the question and the exit. */
+/** A task's part of a list card: the enter and exit animations, and the delete confirmation. */
 export function TaskSlice({
   task,
   isLeaving = false,

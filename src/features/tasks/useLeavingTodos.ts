@@ -29,11 +29,11 @@ export function useLeavingTodos(): CompletedTodo[] {
 
   useEffect(() => {
     if (leavingTodos.length === 0) return;
-    const timer = setTimeout(
+    const exitTimeout = setTimeout(
       () => setLeavingTodos([]),
       DURATIONS_MS.completedRowDelay + DURATIONS_MS.rowExit,
     );
-    return () => clearTimeout(timer);
+    return () => clearTimeout(exitTimeout);
   }, [leavingTodos]);
 
   // A to-do that has been reopened or deleted meanwhile is another object, or none.

@@ -13,12 +13,12 @@ export function subscribeDebounced(
   isRelevantChange: (state: AppState, previous: AppState) => boolean,
   run: () => void,
 ): () => void {
-  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  let debounceTimeout: ReturnType<typeof setTimeout> | undefined;
   let isRunPending = false;
 
   function cancelDebounce(): void {
-    clearTimeout(debounceTimer);
-    debounceTimer = undefined;
+    clearTimeout(debounceTimeout);
+    debounceTimeout = undefined;
     isRunPending = false;
   }
 
@@ -38,8 +38,8 @@ export function subscribeDebounced(
     if (isTransition || !state.isForeground) {
       cancelDebounce();
       run();
-    } else if (debounceTimer === undefined) {
-      debounceTimer = setTimeout(handleDebounceEnd, DEBOUNCE_MS);
+    } else if (debounceTimeout === undefined) {
+      debounceTimeout = setTimeout(handleDebounceEnd, DEBOUNCE_MS);
       run();
     } else {
       isRunPending = true;

@@ -6,15 +6,15 @@ import { type AppContext, refreshNow } from '../appContext';
  * runs in the background. Returns a function that stops it.
  */
 export function startClockSync(context: AppContext): () => void {
-  let minuteTimer: ReturnType<typeof setTimeout> | undefined;
+  let minuteTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function handleMinuteStart(): void {
     const { epochMs } = refreshNow(context);
-    minuteTimer = setTimeout(handleMinuteStart, MS_PER_MINUTE - (epochMs % MS_PER_MINUTE));
+    minuteTimeout = setTimeout(handleMinuteStart, MS_PER_MINUTE - (epochMs % MS_PER_MINUTE));
   }
 
   const removeListener = context.services.appLifecycle.addForegroundListener((isForeground) => {
-    clearTimeout(minuteTimer);
+    clearTimeout(minuteTimeout);
     if (isForeground) handleMinuteStart();
     // The app always reopens on today.
     context.store.setState({ isForeground, selectedDate: null });
@@ -23,6 +23,6 @@ export function startClockSync(context: AppContext): () => void {
 
   return () => {
     removeListener();
-    clearTimeout(minuteTimer);
+    clearTimeout(minuteTimeout);
   };
 }

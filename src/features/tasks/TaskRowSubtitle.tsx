@@ -12,7 +12,7 @@ import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../theme/tokens';
 
 const REMINDER_ICONS = { plain: Bell, alarm: AlarmClock, blocked: BellOff };
 
-interface TaskDetailsProps {
+interface TaskRowSubtitleProps {
   text: string;
   color: ColorToken;
   reminder: keyof typeof REMINDER_ICONS | false;
@@ -21,7 +21,12 @@ interface TaskDetailsProps {
 }
 
 /** The line under a task row's title. */
-export function TaskDetails({ text, color, reminder, children }: TaskDetailsProps): ReactElement {
+export function TaskRowSubtitle({
+  text,
+  color,
+  reminder,
+  children,
+}: TaskRowSubtitleProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.details}>

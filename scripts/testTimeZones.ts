@@ -1,7 +1,7 @@
 // Runs the domain tests once per process time zone. The rules must not depend on that zone.
 import { spawnSync } from 'node:child_process';
 
-import { TIME_ZONES } from '../test/timeZones';
+import { TIME_ZONES } from '../test/support/timeZones';
 
 const JEST_ARGUMENTS = ['src/domain', '--selectProjects', 'node', '--reporters', 'summary'];
 

@@ -2,7 +2,11 @@ import { addDays, type IsoDate, listDates } from '../../src/domain/dates/calenda
 import { toLocalTime } from '../../src/domain/dates/localTime';
 import { createRecurrence, type RepeatingTask, TASK_COLORS } from '../../src/domain/tasks/task';
 import type { RecordLists } from '../../src/storage/recordLists';
-import { buildFocusSession, buildRepeatingTask, buildTodo } from '../../test/factories';
+import {
+  buildFocusSession,
+  buildRepeatingTask,
+  buildTodo,
+} from '../../test/factories/plannerFactories';
 
 const DAYS_PER_YEAR = 365;
 const ROUTINE_COUNT = 30;

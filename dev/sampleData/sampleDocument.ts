@@ -10,7 +10,7 @@ import {
   buildFocusSession,
   buildRepeatingTask,
   buildTodo,
-} from '../../test/factories';
+} from '../../test/factories/plannerFactories';
 
 const HISTORY_DAY_COUNT = 72;
 const REMINDER = { reminderEnabled: true, reminderOffsetMin: 10 };

@@ -7,7 +7,7 @@ import {
   buildRepeatingTask,
   buildSkips,
   buildTodo,
-} from '../../test/factories';
+} from '../../test/factories/plannerFactories';
 
 const TODAY = '2027-03-17';
 

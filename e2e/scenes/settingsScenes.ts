@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { listDates } from '../../src/domain/dates/calendar';
-import { buildLoopZip, buildRows } from '../../test/loopFixtures';
+import { buildLoopZip, buildRows } from '../../test/factories/loopFactories';
 import { clickButton } from '../previewPage';
 import { LONG_TITLE, STRESS_DOCUMENT } from './documents';
 import { chooseFile, clickButtons, denyPermission, type Scene } from './scene';

@@ -7,7 +7,7 @@ import {
   buildRepeatingTask,
   buildTodo,
   REGIONAL_SETTINGS,
-} from '../../test/factories';
+} from '../../test/factories/plannerFactories';
 import { MAX_FILE_BYTES } from '../domain/fileFormat';
 import { type Backup, BackupError, parseBackup, serializeBackup } from './backupFile';
 import { createEmptyLists } from './recordLists';

@@ -9,8 +9,8 @@ import {
   buildSkips,
   buildTodo,
   REGIONAL_SETTINGS,
-} from '../../test/factories';
-import { buildRunningTimer } from '../../test/timerFactories';
+} from '../../test/factories/plannerFactories';
+import { buildRunningTimer } from '../../test/factories/timerFactories';
 import { parseDocument, toDocument } from './document';
 import { countListItems } from './recordLists';
 

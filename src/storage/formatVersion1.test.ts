@@ -1,9 +1,9 @@
+import { launchWithHistory } from '../../test/drivers/storageDriver';
 import { createFakeDevice } from '../../test/fakes/fakeDevice';
 import device from '../../test/fixtures/formatVersion1/device.json';
 import document from '../../test/fixtures/formatVersion1/document.json';
 import decemberSegment from '../../test/fixtures/formatVersion1/segment-2026-12.json';
 import januarySegment from '../../test/fixtures/formatVersion1/segment-2027-01.json';
-import { launchWithHistory } from '../../test/storageHelpers';
 import { selectDamageCount } from '../store/selectors';
 
 // Users have data in this format. Never edit the fixture; add a directory for a new version.

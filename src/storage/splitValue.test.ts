@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { REGIONAL_SETTINGS } from '../../test/factories';
+import { REGIONAL_SETTINGS } from '../../test/factories/plannerFactories';
 import { createFakeKeyValueStore } from '../../test/fakes/fakeKeyValueStore';
 import { readJson, writeJson } from './splitValue';
 

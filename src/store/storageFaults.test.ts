@@ -2,6 +2,13 @@ import * as fc from 'fast-check';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import {
+  buildLargeTodos,
+  launchStore,
+  launchWithHistory,
+  ROUTINE,
+  runStorageSync,
+} from '../../test/drivers/storageDriver';
+import {
   buildCompletions,
   buildData,
   buildFocusSession,
@@ -9,16 +16,9 @@ import {
   buildSkips,
   buildTodo,
   type DataOptions,
-} from '../../test/factories';
+} from '../../test/factories/plannerFactories';
 import { createFakeDevice, type FakeDevice } from '../../test/fakes/fakeDevice';
 import { createFakeKeyValueStore, type FailureTiming } from '../../test/fakes/fakeKeyValueStore';
-import {
-  buildLargeTodos,
-  launchStore,
-  launchWithHistory,
-  ROUTINE,
-  runStorageSync,
-} from '../../test/storageHelpers';
 import { addDays } from '../domain/dates/calendar';
 import { createEmptyLists } from '../storage/recordLists';
 import { findLastGoodCopy } from '../storage/recoveryCopies';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, renderApp } from '../renderApp';
+import { openTab, renderApp } from '../drivers/renderApp';
 
 test('check 1: a fresh install shows the empty message on Today and empty lists', async () => {
   await renderApp();

@@ -1,5 +1,12 @@
-import { setDuration, setStartTime, setWeekdays, startNewTask } from '../editorScreen';
-import { getRow, openTab, pressButton, queryRow, renderApp, restartApp } from '../renderApp';
+import { setDuration, setStartTime, setWeekdays, startNewTask } from '../drivers/editorScreen';
+import {
+  getRow,
+  openTab,
+  pressButton,
+  queryRow,
+  renderApp,
+  restartApp,
+} from '../drivers/renderApp';
 
 test('check 2: a Mon/Wed/Fri routine appears in Repeating, and on Today on a Monday', async () => {
   const device = await renderApp({ now: '2027-03-07 10:00' });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAIN_KEY } from '../../src/storage/storageKeys';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton, renderApp } from '../drivers/renderApp';
 
 test('check 3: a blank title shows an error and saves nothing', async () => {
   const device = await renderApp();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { startNewTask } from '../editorScreen';
+import { startNewTask } from '../drivers/editorScreen';
 import {
   getRow,
   openTab,
@@ -9,7 +9,7 @@ import {
   queryRow,
   renderApp,
   resumeAppAt,
-} from '../renderApp';
+} from '../drivers/renderApp';
 
 test('check 4: a to-do dated tomorrow is upcoming, and on Today the next day', async () => {
   const device = await renderApp();

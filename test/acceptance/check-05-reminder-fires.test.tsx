@@ -1,5 +1,5 @@
-import { buildReminderTask } from '../reminderFactories';
-import { advanceTime, renderApp, setForeground } from '../renderApp';
+import { advanceTime, renderApp, setForeground } from '../drivers/renderApp';
+import { buildReminderTask } from '../factories/reminderFactories';
 
 async function leaveAppWithReminder(alarm: boolean) {
   const tasks = [buildReminderTask({ startTime: '09:00', reminderOffsetMin: 10, alarm })];

@@ -1,5 +1,5 @@
-import { buildReminderTask } from '../reminderFactories';
-import { press, renderApp } from '../renderApp';
+import { press, renderApp } from '../drivers/renderApp';
+import { buildReminderTask } from '../factories/reminderFactories';
 
 test("check 6: a task completed at 08:30 has no reminder at 08:50, but keeps the next day's", async () => {
   const device = await renderApp({

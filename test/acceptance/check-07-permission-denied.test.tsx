@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getRow, press, pressButton, renderApp, typeText } from '../renderApp';
+import { getRow, press, pressButton, renderApp, typeText } from '../drivers/renderApp';
 
 test('check 7: with the permission denied, a task with a reminder saves and Today shows the banner', async () => {
   await renderApp({ permissionStatus: 'denied' });

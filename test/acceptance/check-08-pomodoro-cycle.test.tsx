@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openFocusScreen } from '../focusScreen';
-import { pressButton, resumeAppAt, setForeground } from '../renderApp';
+import { openFocusScreen } from '../drivers/focusScreen';
+import { pressButton, resumeAppAt, setForeground } from '../drivers/renderApp';
 
 async function startTimer() {
   const device = await openFocusScreen({ now: '2027-03-17 10:00' });

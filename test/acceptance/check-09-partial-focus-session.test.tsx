@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openFocusScreen } from '../focusScreen';
-import { openTab, pressButton, resumeAppAt } from '../renderApp';
+import { openFocusScreen } from '../drivers/focusScreen';
+import { openTab, pressButton, resumeAppAt } from '../drivers/renderApp';
 
 test('check 9: a session that is stopped after 10 minutes and kept is on the focus chart', async () => {
   const device = await openFocusScreen({ now: '2027-03-17 10:00' });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCompletions, buildRepeatingTask } from '../factories';
-import { openTab, press, renderApp } from '../renderApp';
+import { openTab, press, renderApp } from '../drivers/renderApp';
+import { buildCompletions, buildRepeatingTask } from '../factories/plannerFactories';
 
 const TASKS = ['Morning run', 'Meditate', 'Read'].map((title) => buildRepeatingTask({ title }));
 

@@ -1,5 +1,5 @@
-import { buildRepeatingTask } from '../factories';
-import { press, renderApp } from '../renderApp';
+import { press, renderApp } from '../drivers/renderApp';
+import { buildRepeatingTask } from '../factories/plannerFactories';
 
 test('check 11: the widget shows a task as done once it is completed in the app', async () => {
   const device = await renderApp({ data: { tasks: [buildRepeatingTask({ startTime: '07:00' })] } });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCompletions, buildRepeatingTask } from '../factories';
-import { buildReminderTask } from '../reminderFactories';
-import { openTab, pressButton, queryRow, renderApp, runRowAction } from '../renderApp';
+import { openTab, pressButton, queryRow, renderApp, runRowAction } from '../drivers/renderApp';
+import { buildCompletions, buildRepeatingTask } from '../factories/plannerFactories';
+import { buildReminderTask } from '../factories/reminderFactories';
 
 const RUN = buildReminderTask({ title: 'Morning run' });
 const READ = buildRepeatingTask({ title: 'Read' });

@@ -4,7 +4,12 @@ import type { RegionalSettings } from '../../src/domain/settings/settings';
 import type { PermissionStatus } from '../../src/services/notifier/notifier';
 import { toDocument } from '../../src/storage/document';
 import { MAIN_KEY } from '../../src/storage/storageKeys';
-import { buildData, buildNow, type DataOptions, REGIONAL_SETTINGS } from '../factories';
+import {
+  buildData,
+  buildNow,
+  type DataOptions,
+  REGIONAL_SETTINGS,
+} from '../factories/plannerFactories';
 import { createFakeClock } from './fakeClock';
 import { createFakeFileExchange } from './fakeFileExchange';
 import { createFakeKeyValueStore } from './fakeKeyValueStore';

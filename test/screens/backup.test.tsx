@@ -4,22 +4,22 @@ import { MAX_FILE_BYTES } from '../../src/domain/fileFormat';
 import { toDocument } from '../../src/storage/document';
 import { MAIN_KEY, SEGMENT_KEY_PREFIX } from '../../src/storage/storageKeys';
 import {
-  buildCompletions,
-  buildData,
-  buildFocusSession,
-  buildRepeatingTask,
-  buildTodo,
-} from '../factories';
-import { buildLoopZip } from '../loopFixtures';
-import {
   advanceTime,
   getActiveScope,
   pressButton,
   queryRow,
   renderApp,
   restartApp,
-} from '../renderApp';
-import { openSettings, pickBackup, restoreBackup } from '../settingsScreen';
+} from '../drivers/renderApp';
+import { openSettings, pickBackup, restoreBackup } from '../drivers/settingsScreen';
+import { buildLoopZip } from '../factories/loopFactories';
+import {
+  buildCompletions,
+  buildData,
+  buildFocusSession,
+  buildRepeatingTask,
+  buildTodo,
+} from '../factories/plannerFactories';
 
 const RUN = buildRepeatingTask();
 const CURRENT_DATA = { tasks: [RUN], completions: buildCompletions(RUN, ['2026-11-05']) };

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { listDates } from '../../src/domain/dates/calendar';
+import { openTab, press, pressButton, renderApp, typeText } from '../drivers/renderApp';
+import { restoreBackup } from '../drivers/settingsScreen';
 import {
   buildCompletions,
   buildFocusSession,
   buildRecurrence,
   buildRepeatingTask,
   buildSkips,
-} from '../factories';
+} from '../factories/plannerFactories';
 import type { FakeDevice } from '../fakes/fakeDevice';
-import { openTab, press, pressButton, renderApp, typeText } from '../renderApp';
-import { restoreBackup } from '../settingsScreen';
 
 const RUN = buildRepeatingTask({
   recurrence: buildRecurrence({ startDate: '2026-12-20' }),

@@ -2,9 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { listDates } from '../../src/domain/dates/calendar';
 import { toDocument } from '../../src/storage/document';
-import { buildCompletions, buildData, buildRepeatingTask } from '../factories';
-import { openTab, openTask, press, pressButton, renderApp, runRowAction } from '../renderApp';
-import { restoreBackup } from '../settingsScreen';
+import {
+  openTab,
+  openTask,
+  press,
+  pressButton,
+  renderApp,
+  runRowAction,
+} from '../drivers/renderApp';
+import { restoreBackup } from '../drivers/settingsScreen';
+import { buildCompletions, buildData, buildRepeatingTask } from '../factories/plannerFactories';
 
 const RUN = buildRepeatingTask({ startTime: '18:00', reminderEnabled: true });
 const DATA = { tasks: [RUN], completions: buildCompletions(RUN, listDates('2027-03-13', 4)) };

@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { listDates } from '../../src/domain/dates/calendar';
-import { buildCompletions, buildRecurrence, buildRepeatingTask, buildTodo } from '../factories';
-import { openTab, openTask, press, pressButton, renderApp, restartApp } from '../renderApp';
-import { readStoredDocument } from '../storedDocument';
+import { openTab, openTask, press, pressButton, renderApp, restartApp } from '../drivers/renderApp';
+import { readStoredDocument } from '../drivers/storedDocument';
+import {
+  buildCompletions,
+  buildRecurrence,
+  buildRepeatingTask,
+  buildTodo,
+} from '../factories/plannerFactories';
 
 const RUN = buildRepeatingTask({
   notes: 'Take the river path',

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { setDuration, setStartTime, setWeekdays, startNewTask } from '../editorScreen';
-import { buildCompletions, buildRepeatingTask } from '../factories';
+import { setDuration, setStartTime, setWeekdays, startNewTask } from '../drivers/editorScreen';
 import {
   advanceTime,
   getRow,
@@ -13,8 +12,9 @@ import {
   queryRow,
   renderApp,
   typeText,
-} from '../renderApp';
-import { readStoredDocument } from '../storedDocument';
+} from '../drivers/renderApp';
+import { readStoredDocument } from '../drivers/storedDocument';
+import { buildCompletions, buildRepeatingTask } from '../factories/plannerFactories';
 
 const RUN = buildRepeatingTask({ startTime: '07:00', durationMin: 30 });
 const DATA = { tasks: [RUN], completions: buildCompletions(RUN, ['2027-03-16']) };

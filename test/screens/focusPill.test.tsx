@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openFocusScreen, PILL_NAME } from '../focusScreen';
-import { advanceTime, pressButton, renderApp } from '../renderApp';
-import { buildPausedTimer, buildRunningTimer } from '../timerFactories';
+import { openFocusScreen, PILL_NAME } from '../drivers/focusScreen';
+import { advanceTime, pressButton, renderApp } from '../drivers/renderApp';
+import { buildPausedTimer, buildRunningTimer } from '../factories/timerFactories';
 
 const RUNNING = { data: { timerState: buildRunningTimer() } };
 const PAUSED = { data: { timerState: buildPausedTimer() } };

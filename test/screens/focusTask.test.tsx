@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { TimerState } from '../../src/domain/focus/timerState';
-import { buildRepeatingTask } from '../factories';
-import { openFocusScreen, PILL_NAME } from '../focusScreen';
-import { advanceTime, press, pressButton, renderApp, runRowAction } from '../renderApp';
-import { readStoredDocument } from '../storedDocument';
-import { buildPausedTimer, buildRunningTimer } from '../timerFactories';
+import { openFocusScreen, PILL_NAME } from '../drivers/focusScreen';
+import { advanceTime, press, pressButton, renderApp, runRowAction } from '../drivers/renderApp';
+import { readStoredDocument } from '../drivers/storedDocument';
+import { buildRepeatingTask } from '../factories/plannerFactories';
+import { buildPausedTimer, buildRunningTimer } from '../factories/timerFactories';
 
 const TASKS = ['Read', 'Write'].map((title) => buildRepeatingTask({ title }));
 const READ_TIMER = buildPausedTimer({ taskId: 'Read' });

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { openFocusScreen, PILL_NAME } from '../focusScreen';
-import { advanceTime, pressButton, restartApp, resumeAppAt, setForeground } from '../renderApp';
-import { readStoredDocument } from '../storedDocument';
-import { buildPausedTimer, buildRunningTimer } from '../timerFactories';
+import { openFocusScreen, PILL_NAME } from '../drivers/focusScreen';
+import {
+  advanceTime,
+  pressButton,
+  restartApp,
+  resumeAppAt,
+  setForeground,
+} from '../drivers/renderApp';
+import { readStoredDocument } from '../drivers/storedDocument';
+import { buildPausedTimer, buildRunningTimer } from '../factories/timerFactories';
 
 const RUNNING = { data: { timerState: buildRunningTimer() } };
 const PAUSED = { data: { timerState: buildPausedTimer() } };

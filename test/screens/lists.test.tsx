@@ -1,13 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  buildCompletions,
-  buildFocusSession,
-  buildRecurrence,
-  buildRepeatingTask,
-  buildTodo,
-} from '../factories';
-import {
   advanceTime,
   getRow,
   openTab,
@@ -18,7 +11,14 @@ import {
   renderApp,
   restartApp,
   runRowAction,
-} from '../renderApp';
+} from '../drivers/renderApp';
+import {
+  buildCompletions,
+  buildFocusSession,
+  buildRecurrence,
+  buildRepeatingTask,
+  buildTodo,
+} from '../factories/plannerFactories';
 
 const RUN = buildRepeatingTask();
 

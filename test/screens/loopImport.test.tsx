@@ -2,14 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listDates } from '../../src/domain/dates/calendar';
 import { MAIN_KEY } from '../../src/storage/storageKeys';
-import type { FakeDevice } from '../fakes/fakeDevice';
-import {
-  buildLoopFiles,
-  buildLoopZip,
-  buildRows,
-  buildZip,
-  type HabitFixture,
-} from '../loopFixtures';
 import {
   advanceTime,
   getRow,
@@ -19,8 +11,16 @@ import {
   queryRow,
   renderApp,
   restartApp,
-} from '../renderApp';
-import { readStoredDocument } from '../storedDocument';
+} from '../drivers/renderApp';
+import { readStoredDocument } from '../drivers/storedDocument';
+import {
+  buildLoopFiles,
+  buildLoopZip,
+  buildRows,
+  buildZip,
+  type HabitFixture,
+} from '../factories/loopFactories';
+import type { FakeDevice } from '../fakes/fakeDevice';
 
 const READ: HabitFixture = {
   name: 'Read',

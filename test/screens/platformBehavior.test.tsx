@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { Keyboard, Platform } from 'react-native';
 
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton, renderApp } from '../drivers/renderApp';
 
 test('opening a picker dismisses the keyboard', async () => {
   await renderApp();

@@ -2,13 +2,20 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import {
+  advanceTime,
+  openTab,
+  press,
+  pressButton,
+  renderApp,
+  resumeAppAt,
+} from '../drivers/renderApp';
+import {
   buildCompletions,
   buildFocusSession,
   buildRecurrence,
   buildRepeatingTask,
   type DataOptions,
-} from '../factories';
-import { advanceTime, openTab, press, pressButton, renderApp, resumeAppAt } from '../renderApp';
+} from '../factories/plannerFactories';
 
 const TASK = buildRepeatingTask({
   recurrence: buildRecurrence({ mode: 'weekdays', weekdays: [1, 3, 5] }),

@@ -5,14 +5,21 @@ import * as progressReport from '../../src/domain/progress/progressReport';
 import * as streak from '../../src/domain/tasks/streak';
 import { SEGMENT_KEY_PREFIX } from '../../src/storage/storageKeys';
 import {
+  advanceTime,
+  openTab,
+  press,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../drivers/renderApp';
+import {
   buildCompletions,
   buildFocusSession,
   buildRecurrence,
   buildRepeatingTask,
   type DataOptions,
-} from '../factories';
+} from '../factories/plannerFactories';
 import type { FakeDevice } from '../fakes/fakeDevice';
-import { advanceTime, openTab, press, pressButton, renderApp, restartApp } from '../renderApp';
 
 const TASK = buildRepeatingTask({ recurrence: buildRecurrence({ startDate: '2026-03-17' }) });
 const YEAR_OF_DATES = listDates('2026-03-17', 365);

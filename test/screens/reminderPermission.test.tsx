@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRepeatingTask } from '../factories';
-import { buildReminderTask, buildReminderTodo } from '../reminderFactories';
-import { press, pressButton, renderApp, resumeAppAt } from '../renderApp';
+import { press, pressButton, renderApp, resumeAppAt } from '../drivers/renderApp';
+import { buildRepeatingTask } from '../factories/plannerFactories';
+import { buildReminderTask, buildReminderTodo } from '../factories/reminderFactories';
 
 const BANNER_TITLE = 'Notifications are off';
 const REMINDER_DATA = { tasks: [buildReminderTask()] };

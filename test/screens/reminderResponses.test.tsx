@@ -1,8 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { NotificationResponse } from '../../src/services/notifier/notifier';
-import { createFakeDevice, type DeviceOptions, type FakeDevice } from '../fakes/fakeDevice';
-import { buildReminderTask, buildReminderTodo } from '../reminderFactories';
 import {
   advanceTime,
   launchApp,
@@ -13,9 +11,11 @@ import {
   restartApp,
   resumeAppAt,
   typeText,
-} from '../renderApp';
-import { listStoredCompletionDates } from '../storedDocument';
-import { buildRunningTimer } from '../timerFactories';
+} from '../drivers/renderApp';
+import { listStoredCompletionDates } from '../drivers/storedDocument';
+import { buildReminderTask, buildReminderTodo } from '../factories/reminderFactories';
+import { buildRunningTimer } from '../factories/timerFactories';
+import { createFakeDevice, type DeviceOptions, type FakeDevice } from '../fakes/fakeDevice';
 
 const REMINDER_ID = 'reminder:2027-03-03:Morning run';
 const OPTIONS = { now: '2027-03-03 08:00', data: { tasks: [buildReminderTask()] } };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRepeatingTask, buildTodo } from '../factories';
-import { advanceTime, openTab, press, renderApp, setForeground } from '../renderApp';
+import { advanceTime, openTab, press, renderApp, setForeground } from '../drivers/renderApp';
+import { buildRepeatingTask, buildTodo } from '../factories/plannerFactories';
 
 const TITLES = Array.from({ length: 500 }, (_, index) => `Task ${String(index).padStart(3, '0')}`);
 

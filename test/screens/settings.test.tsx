@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { MAIN_KEY } from '../../src/storage/storageKeys';
+import { getRow, press, pressButton, restartApp, typeText } from '../drivers/renderApp';
+import { openSettings } from '../drivers/settingsScreen';
+import { readStoredDocument } from '../drivers/storedDocument';
+import { buildReminderTask } from '../factories/reminderFactories';
 import type { DeviceOptions } from '../fakes/fakeDevice';
-import { buildReminderTask } from '../reminderFactories';
-import { getRow, press, pressButton, restartApp, typeText } from '../renderApp';
-import { openSettings } from '../settingsScreen';
-import { readStoredDocument } from '../storedDocument';
 
 const REMINDER_DATA = { tasks: [buildReminderTask()] };
 

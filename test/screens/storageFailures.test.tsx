@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MAIN_KEY } from '../../src/storage/storageKeys';
-import { buildCompletions, buildRepeatingTask } from '../factories';
-import { createFakeDevice } from '../fakes/fakeDevice';
 import {
   advanceTime,
   getRow,
@@ -12,8 +10,10 @@ import {
   renderApp,
   restartApp,
   setForeground,
-} from '../renderApp';
-import { listStoredCompletionDates, readStoredDocument } from '../storedDocument';
+} from '../drivers/renderApp';
+import { listStoredCompletionDates, readStoredDocument } from '../drivers/storedDocument';
+import { buildCompletions, buildRepeatingTask } from '../factories/plannerFactories';
+import { createFakeDevice } from '../fakes/fakeDevice';
 
 const RUN = buildRepeatingTask();
 const DATA = { tasks: [RUN, buildRepeatingTask({ title: 'Read' })] };

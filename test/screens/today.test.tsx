@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listDates } from '../../src/domain/dates/calendar';
-import { buildCompletions, buildRepeatingTask, buildTodo } from '../factories';
 import {
   advanceTime,
   getRow,
@@ -13,8 +12,9 @@ import {
   restartApp,
   runRowAction,
   setForeground,
-} from '../renderApp';
-import { listStoredCompletionDates } from '../storedDocument';
+} from '../drivers/renderApp';
+import { listStoredCompletionDates } from '../drivers/storedDocument';
+import { buildCompletions, buildRepeatingTask, buildTodo } from '../factories/plannerFactories';
 
 const RUN = buildRepeatingTask({ startTime: '07:00', durationMin: 30 });
 const WORK = buildRepeatingTask({ title: 'Deep work', startTime: '10:00', durationMin: 120 });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { startNewTask } from '../editorScreen';
-import { buildCompletions, buildRecurrence, buildRepeatingTask } from '../factories';
+import { startNewTask } from '../drivers/editorScreen';
 import {
   getRow,
   press,
@@ -10,8 +9,13 @@ import {
   restartApp,
   resumeAppAt,
   runRowAction,
-} from '../renderApp';
-import { listStoredCompletionDates, readStoredDocument } from '../storedDocument';
+} from '../drivers/renderApp';
+import { listStoredCompletionDates, readStoredDocument } from '../drivers/storedDocument';
+import {
+  buildCompletions,
+  buildRecurrence,
+  buildRepeatingTask,
+} from '../factories/plannerFactories';
 
 const RUN = buildRepeatingTask();
 const DATA = { tasks: [RUN], completions: buildCompletions(RUN, ['2027-03-15']) };

@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildCompletions, buildRepeatingTask, buildTodo } from '../factories';
-import { advanceTime, openTab, openTask, press, renderApp, setForeground } from '../renderApp';
+import {
+  advanceTime,
+  openTab,
+  openTask,
+  press,
+  renderApp,
+  setForeground,
+} from '../drivers/renderApp';
+import { buildCompletions, buildRepeatingTask, buildTodo } from '../factories/plannerFactories';
 
 const RUN = buildRepeatingTask({ startTime: '19:00' });
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { Text } from 'react-native';
 
-import { renderThemed } from '../../../test/renderThemed';
+import { renderThemed } from '../../../test/drivers/renderThemed';
 import { MonthGrid } from './MonthGrid';
 
 function renderMarch(overrides: Partial<ComponentProps<typeof MonthGrid>>) {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderThemed } from '../../../test/renderThemed';
+import { renderThemed } from '../../../test/drivers/renderThemed';
 import { NumberDialog } from './NumberDialog';
 
 function renderNumberDialog(initialValue: number) {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { renderThemed } from '../../../test/renderThemed';
+import { renderThemed } from '../../../test/drivers/renderThemed';
 import { TimePickerDialog } from './TimePickerDialog';
 import { WHEEL_ROW_HEIGHT } from './WheelColumn';
 

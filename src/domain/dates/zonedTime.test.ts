@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { DateTime } from 'luxon';
 
-import { TIME_ZONES } from '../../../test/timeZones';
+import { TIME_ZONES } from '../../../test/support/timeZones';
 import { formatDatePattern, toEpochMs, toIsoInstant, toLocalDate, toZonedNow } from './zonedTime';
 
 test.each([

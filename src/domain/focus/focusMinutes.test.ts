@@ -1,4 +1,4 @@
-import { buildData, buildFocusSession } from '../../../test/factories';
+import { buildData, buildFocusSession } from '../../../test/factories/plannerFactories';
 import { sumDayFocusMinutes, sumFocusMinutes } from './focusMinutes';
 
 test('sumFocusMinutes adds the sessions of one task across months', () => {

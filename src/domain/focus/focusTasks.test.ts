@@ -4,7 +4,7 @@ import {
   buildNow,
   buildRepeatingTask,
   buildTodo,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import { listFocusTasks } from './focusTasks';
 
 const NOW = buildNow('2027-03-17 10:06');

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { buildData, buildNow } from '../../../test/factories';
-import { buildPausedTimer, buildRunningTimer } from '../../../test/timerFactories';
+import { buildData, buildNow } from '../../../test/factories/plannerFactories';
+import { buildPausedTimer, buildRunningTimer } from '../../../test/factories/timerFactories';
 import { toZonedNow } from '../dates/zonedTime';
 import type { PlannerData } from '../plannerData';
 import {

@@ -1,5 +1,5 @@
-import { buildData, buildNow } from '../../../test/factories';
-import { buildPausedTimer, buildRunningTimer } from '../../../test/timerFactories';
+import { buildData, buildNow } from '../../../test/factories/plannerFactories';
+import { buildPausedTimer, buildRunningTimer } from '../../../test/factories/timerFactories';
 import {
   advancePhase,
   applyPhaseLength,

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { HABITS_HEADER } from '../../../test/loopFixtures';
+import { HABITS_HEADER } from '../../../test/factories/loopFactories';
 import { parseHabitsFile } from './habitsFile';
 
 const WATER_ROW = '001,Water,NUMERICAL,How much?,,1,1,#039BE5,litres,AT_LEAST,1.5,false';

@@ -1,10 +1,6 @@
-import { buildData, buildNow } from '../../../test/factories';
-import {
-  buildLoopZip,
-  buildRows,
-  type HabitFixture,
-  ignoreProgress,
-} from '../../../test/loopFixtures';
+import { buildLoopZip, buildRows, type HabitFixture } from '../../../test/factories/loopFactories';
+import { buildData, buildNow } from '../../../test/factories/plannerFactories';
+import { ignoreProgress } from '../../../test/support/ignoreProgress';
 import { listDates, toEpochDay } from '../dates/calendar';
 import { addSkip, clearMark, getMark } from '../history/marks';
 import type { PlannerData } from '../plannerData';

@@ -7,8 +7,8 @@ import {
   buildRows,
   buildZip,
   type HabitFixture,
-  ignoreProgress,
-} from '../../../test/loopFixtures';
+} from '../../../test/factories/loopFactories';
+import { ignoreProgress } from '../../../test/support/ignoreProgress';
 import { parseLoopExport } from './loopExport';
 import { LoopImportError } from './loopImportError';
 import { MAX_INFLATED_BYTES } from './zipArchive';

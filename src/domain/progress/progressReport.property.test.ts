@@ -8,7 +8,7 @@ import {
   buildRepeatingTask,
   buildSkips,
   buildTodo,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import { changeSchedule } from '../tasks/schedule';
 import {
   calculateProgress,

@@ -5,7 +5,7 @@ import {
   buildRecurrence,
   buildRepeatingTask,
   buildTodo,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import { listDates } from '../dates/calendar';
 import { changeSchedule } from '../tasks/schedule';
 import {

@@ -5,13 +5,13 @@ import {
   buildRecurrence,
   buildSkips,
   type DataOptions,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import {
   buildHourlyTasks,
   buildReminderTask,
   buildReminderTodo,
-} from '../../../test/reminderFactories';
-import { buildRunningTimer } from '../../../test/timerFactories';
+} from '../../../test/factories/reminderFactories';
+import { buildRunningTimer } from '../../../test/factories/timerFactories';
 import * as zonedTime from '../dates/zonedTime';
 import { isAwaitingDelivery, planNotifications } from './notificationPlan';
 

@@ -1,6 +1,6 @@
-import { buildData, buildNow } from '../../../test/factories';
-import { buildHourlyTasks, buildReminderTodo } from '../../../test/reminderFactories';
-import { buildRunningTimer } from '../../../test/timerFactories';
+import { buildData, buildNow } from '../../../test/factories/plannerFactories';
+import { buildHourlyTasks, buildReminderTodo } from '../../../test/factories/reminderFactories';
+import { buildRunningTimer } from '../../../test/factories/timerFactories';
 import { getReminderCoverage } from './reminderCoverage';
 
 const NOW = buildNow('2027-03-03 08:00');

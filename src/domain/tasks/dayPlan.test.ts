@@ -5,7 +5,7 @@ import {
   buildRepeatingTask,
   buildSkips,
   buildTodo,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import { countDayCompletions, findNextTask, isInProgress, listDayTasks } from './dayPlan';
 
 const NOW = buildNow('2027-03-17 10:06');

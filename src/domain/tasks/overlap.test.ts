@@ -1,4 +1,9 @@
-import { buildData, buildRecurrence, buildRepeatingTask, buildTodo } from '../../../test/factories';
+import {
+  buildData,
+  buildRecurrence,
+  buildRepeatingTask,
+  buildTodo,
+} from '../../../test/factories/plannerFactories';
 import { findOverlap } from './overlap';
 
 const RUN = buildRepeatingTask({ startTime: '07:00', durationMin: 30 });

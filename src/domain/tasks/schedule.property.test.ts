@@ -6,7 +6,7 @@ import {
   buildData,
   buildRepeatingTask,
   buildSkips,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import { addDays, listDates, toEpochDay, toIsoDate } from '../dates/calendar';
 import { changeSchedule, isScheduledOn, listScheduledDays } from './schedule';
 import { calculateStreak } from './streak';

@@ -1,4 +1,4 @@
-import { buildRecurrence, buildRepeatingTask } from '../../../test/factories';
+import { buildRecurrence, buildRepeatingTask } from '../../../test/factories/plannerFactories';
 import { toEpochDay, toIsoDate } from '../dates/calendar';
 import { changeSchedule, listNextDates, listScheduledDays } from './schedule';
 

@@ -4,7 +4,7 @@ import {
   buildRecurrence,
   buildRepeatingTask,
   buildSkips,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import { listDates } from '../dates/calendar';
 import { changeSchedule, listNextDates } from './schedule';
 import { calculateStreak } from './streak';

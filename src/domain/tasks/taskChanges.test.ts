@@ -5,7 +5,7 @@ import {
   buildRepeatingTask,
   buildSkips,
   buildTodo,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import { editTask, setMark, setTodoCompleted, wouldDeleteHistory } from './taskChanges';
 import { findTask } from './taskCollection';
 import { toTaskDraft } from './taskDraft';

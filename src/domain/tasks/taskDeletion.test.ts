@@ -5,7 +5,7 @@ import {
   buildRepeatingTask,
   buildSkips,
   buildTodo,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import { removeTaskAndHistory, undoTaskDeletion } from './taskDeletion';
 
 const TASK = buildRepeatingTask();

@@ -1,4 +1,4 @@
-import { buildNow, buildRecurrence } from '../../../test/factories';
+import { buildNow, buildRecurrence } from '../../../test/factories/plannerFactories';
 import { createNewDraft, createTaskFromDraft, validateTaskDraft } from './taskDraft';
 
 const NO_WEEKDAYS = buildRecurrence({ mode: 'weekdays', weekdays: [] });

@@ -1,4 +1,4 @@
-import { buildData, buildTodo } from '../../../test/factories';
+import { buildData, buildTodo } from '../../../test/factories/plannerFactories';
 import { groupOpenTodos, listCompletedTodos } from './taskGroups';
 
 test('groupOpenTodos puts a to-do dated today under upcoming', () => {

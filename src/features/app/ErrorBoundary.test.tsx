@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { renderThemed } from '../../../test/renderThemed';
+import { renderThemed } from '../../../test/drivers/renderThemed';
 import { ErrorBoundary } from './ErrorBoundary';
 
 function renderFailingChild() {

@@ -1,6 +1,6 @@
-import type { DataOptions } from '../../../test/factories';
+import type { DataOptions } from '../../../test/factories/plannerFactories';
+import { buildRunningTimer } from '../../../test/factories/timerFactories';
 import { createFakeDevice } from '../../../test/fakes/fakeDevice';
-import { buildRunningTimer } from '../../../test/timerFactories';
 import { pauseFocusTimer, skipFocusPhase } from '../../store/actions/focusActions';
 import { loadStoredData } from '../../store/actions/loadActions';
 import { createAppContext } from '../../store/appContext';

@@ -1,15 +1,15 @@
-import { createFakeDevice, type DeviceOptions } from '../../../test/fakes/fakeDevice';
-import {
-  buildHourlyTasks,
-  buildReminderTask,
-  buildReminderTodo,
-} from '../../../test/reminderFactories';
 import {
   flushSubscribers,
   resumeAfterChange,
   startWithoutScreens,
-} from '../../../test/startWithoutScreens';
-import { buildRunningTimer } from '../../../test/timerFactories';
+} from '../../../test/drivers/startWithoutScreens';
+import {
+  buildHourlyTasks,
+  buildReminderTask,
+  buildReminderTodo,
+} from '../../../test/factories/reminderFactories';
+import { buildRunningTimer } from '../../../test/factories/timerFactories';
+import { createFakeDevice, type DeviceOptions } from '../../../test/fakes/fakeDevice';
 import {
   pauseFocusTimer,
   runFocusTimer,

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { listExpectedEntries, toSortedEntries } from '../../../test/expectedNotifications';
-import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import {
   flushSubscribers,
   resumeAfterChange,
   startWithoutScreens,
-} from '../../../test/startWithoutScreens';
+} from '../../../test/drivers/startWithoutScreens';
+import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
+import { listExpectedEntries, toSortedEntries } from '../../../test/support/expectedNotifications';
 import { addDays, MS_PER_MINUTE } from '../../domain/dates/calendar';
 import { RECURRENCE_MODES, REMINDER_OFFSETS_MIN } from '../../domain/tasks/task';
 import { createNewDraft, type TaskDraft } from '../../domain/tasks/taskDraft';

@@ -1,14 +1,14 @@
-import { createFakeDevice, type DeviceOptions } from '../../../test/fakes/fakeDevice';
-import {
-  buildHourlyTasks,
-  buildReminderTask,
-  buildReminderTodo,
-} from '../../../test/reminderFactories';
 import {
   flushSubscribers,
   resumeAfterChange,
   startWithoutScreens,
-} from '../../../test/startWithoutScreens';
+} from '../../../test/drivers/startWithoutScreens';
+import {
+  buildHourlyTasks,
+  buildReminderTask,
+  buildReminderTodo,
+} from '../../../test/factories/reminderFactories';
+import { createFakeDevice, type DeviceOptions } from '../../../test/fakes/fakeDevice';
 import { deleteAllData } from '../../store/actions/replaceActions';
 import { updateSettings } from '../../store/actions/settingsActions';
 import {

@@ -1,11 +1,11 @@
-import { buildData, buildRepeatingTask } from '../../../test/factories';
-import { createFakeDevice, type DeviceOptions } from '../../../test/fakes/fakeDevice';
-import { buildReminderTask } from '../../../test/reminderFactories';
 import {
   flushSubscribers,
   resumeAfterChange,
   startWithoutScreens,
-} from '../../../test/startWithoutScreens';
+} from '../../../test/drivers/startWithoutScreens';
+import { buildData, buildRepeatingTask } from '../../../test/factories/plannerFactories';
+import { buildReminderTask } from '../../../test/factories/reminderFactories';
+import { createFakeDevice, type DeviceOptions } from '../../../test/fakes/fakeDevice';
 import { parseDocument, toDocument } from '../../storage/document';
 import { runFocusTimer } from '../../store/actions/focusActions';
 import { requestPermissionOnce } from '../../store/actions/permissionActions';

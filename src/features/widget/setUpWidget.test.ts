@@ -1,15 +1,14 @@
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
-import { createFakeClock } from '../../../test/fakes/fakeClock';
-import { createFakeKeyValueStore } from '../../../test/fakes/fakeKeyValueStore';
 import {
   buildWidgetInfo,
   buildWidgetItem,
   buildWidgetSnapshot,
-  buildWidgetTrees,
-  listTexts,
-} from '../../../test/widgetTree';
+} from '../../../test/factories/widgetFactories';
+import { createFakeClock } from '../../../test/fakes/fakeClock';
+import { createFakeKeyValueStore } from '../../../test/fakes/fakeKeyValueStore';
+import { buildWidgetTrees, listTexts } from '../../../test/support/widgetTree';
 import { setUpWidget } from './setUpWidget';
 
 jest.mock('react-native-android-widget', () => ({

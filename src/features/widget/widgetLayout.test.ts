@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { buildWidgetItem, buildWidgetSnapshot } from '../../../test/widgetTree';
+import { buildWidgetItem, buildWidgetSnapshot } from '../../../test/factories/widgetFactories';
 import { WIDGET_MIN_SIZE } from './widgetConfig';
 import { calculateLayout, fitRows } from './widgetLayout';
 

@@ -1,16 +1,14 @@
 import { PixelRatio } from 'react-native';
 import type { WidgetInfo } from 'react-native-android-widget';
 
-import { createFakeClock } from '../../../test/fakes/fakeClock';
-import { createFakeKeyValueStore } from '../../../test/fakes/fakeKeyValueStore';
 import {
   buildWidgetInfo,
   buildWidgetItem,
   buildWidgetSnapshot,
-  buildWidgetTrees,
-  listNodes,
-  listTexts,
-} from '../../../test/widgetTree';
+} from '../../../test/factories/widgetFactories';
+import { createFakeClock } from '../../../test/fakes/fakeClock';
+import { createFakeKeyValueStore } from '../../../test/fakes/fakeKeyValueStore';
+import { buildWidgetTrees, listNodes, listTexts } from '../../../test/support/widgetTree';
 import type { WidgetSnapshot } from '../../domain/widget/widgetSnapshot';
 import { COLOR_SCHEMES } from '../../theme/colors';
 import { WIDGET_MIN_SIZE } from './widgetConfig';

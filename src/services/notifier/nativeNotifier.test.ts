@@ -1,13 +1,14 @@
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
 
-import { ALARM, buildContent, describeOnPlatform, PHASE_END } from '../../../test/notifierFixtures';
+import { ALARM, buildContent, PHASE_END } from '../../../test/factories/notificationFactories';
+import { describeOnPlatform } from '../../../test/support/describeOnPlatform';
 import { consoleLogger } from '../logger';
 import { createNativeNotifier } from './nativeNotifier';
 import type { LocalNotification } from './notifier';
 
 jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../test/mockExpoNotifications').createLibraryMock(),
+  jest.requireActual('../../../test/support/mockExpoNotifications').createLibraryMock(),
 );
 
 const library = jest.mocked(Notifications);

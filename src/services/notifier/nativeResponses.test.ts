@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { createResponseSubscriber } from './nativeResponses';
 
 jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../test/mockExpoNotifications').createLibraryMock(),
+  jest.requireActual('../../../test/support/mockExpoNotifications').createLibraryMock(),
 );
 
 const library = jest.mocked(Notifications);

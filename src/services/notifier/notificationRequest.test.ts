@@ -1,10 +1,11 @@
 import * as Notifications from 'expo-notifications';
 
-import { ALARM, buildContent, describeOnPlatform, PHASE_END } from '../../../test/notifierFixtures';
+import { ALARM, buildContent, PHASE_END } from '../../../test/factories/notificationFactories';
+import { describeOnPlatform } from '../../../test/support/describeOnPlatform';
 import { createNativeNotifier } from './nativeNotifier';
 
 jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../test/mockExpoNotifications').createLibraryMock(),
+  jest.requireActual('../../../test/support/mockExpoNotifications').createLibraryMock(),
 );
 
 const library = jest.mocked(Notifications);

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { launchStore, listKeys } from '../../../test/drivers/storageDriver';
 import {
   buildCompletions,
   buildData,
@@ -9,10 +10,9 @@ import {
   buildSkips,
   buildTodo,
   type DataOptions,
-} from '../../../test/factories';
+} from '../../../test/factories/plannerFactories';
 import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
-import { ignoreProgress } from '../../../test/loopFixtures';
-import { launchStore, listKeys } from '../../../test/storageHelpers';
+import { ignoreProgress } from '../../../test/support/ignoreProgress';
 import { addDays, listDates } from '../../domain/dates/calendar';
 import { RECURRENCE_MODES, TASK_COLORS } from '../../domain/tasks/task';
 import { BackupError } from '../../storage/backupFile';

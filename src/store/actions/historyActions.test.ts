@@ -1,4 +1,3 @@
-import type { FakeDevice } from '../../../test/fakes/fakeDevice';
 import {
   createDeviceWithSegments,
   HISTORY_DATES,
@@ -9,7 +8,8 @@ import {
   listWrittenKeys,
   loadCompletionDates,
   ROUTINE,
-} from '../../../test/storageHelpers';
+} from '../../../test/drivers/storageDriver';
+import type { FakeDevice } from '../../../test/fakes/fakeDevice';
 import { listUnreadableMonths } from '../../storage/manifest';
 import { MAIN_KEY, SEGMENT_KEY_PREFIX } from '../../storage/storageKeys';
 import { loadHistory } from './historyActions';

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
-import { buildRepeatingTask } from '../../../test/factories';
+import { launchStore, loadCompletionDates } from '../../../test/drivers/storageDriver';
+import { buildLoopZip, buildRows } from '../../../test/factories/loopFactories';
+import { buildRepeatingTask } from '../../../test/factories/plannerFactories';
 import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
-import { buildLoopZip, buildRows, ignoreProgress } from '../../../test/loopFixtures';
-import { launchStore, loadCompletionDates } from '../../../test/storageHelpers';
+import { ignoreProgress } from '../../../test/support/ignoreProgress';
 import { listDates } from '../../domain/dates/calendar';
 import { LoopImportError } from '../../domain/loopImport/loopImportError';
 import { MAIN_KEY } from '../../storage/storageKeys';

@@ -1,6 +1,4 @@
 import { generateDocument } from '../../../dev/sampleData/generatedDocument';
-import { buildCompletions, buildTodo, REGIONAL_SETTINGS } from '../../../test/factories';
-import { createFakeDevice } from '../../../test/fakes/fakeDevice';
 import {
   createDeviceWithSegments,
   HISTORY_DATES,
@@ -10,7 +8,13 @@ import {
   listWrittenKeys,
   ROUTINE,
   runStorageSync,
-} from '../../../test/storageHelpers';
+} from '../../../test/drivers/storageDriver';
+import {
+  buildCompletions,
+  buildTodo,
+  REGIONAL_SETTINGS,
+} from '../../../test/factories/plannerFactories';
+import { createFakeDevice } from '../../../test/fakes/fakeDevice';
 import { parseDocument } from '../../storage/document';
 import { MAIN_KEY } from '../../storage/storageKeys';
 import { selectDamageCount } from '../selectors';

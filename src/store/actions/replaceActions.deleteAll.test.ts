@@ -1,7 +1,4 @@
-import { buildData } from '../../../test/factories';
-import { createFakeDevice } from '../../../test/fakes/fakeDevice';
-import { buildReminderTask } from '../../../test/reminderFactories';
-import { flushSubscribers, startWithoutScreens } from '../../../test/startWithoutScreens';
+import { flushSubscribers, startWithoutScreens } from '../../../test/drivers/startWithoutScreens';
 import {
   createDeviceWithSegments,
   launchStore,
@@ -9,8 +6,11 @@ import {
   listWrittenKeys,
   ROUTINE,
   runStorageSync,
-} from '../../../test/storageHelpers';
-import { buildRunningTimer } from '../../../test/timerFactories';
+} from '../../../test/drivers/storageDriver';
+import { buildData } from '../../../test/factories/plannerFactories';
+import { buildReminderTask } from '../../../test/factories/reminderFactories';
+import { buildRunningTimer } from '../../../test/factories/timerFactories';
+import { createFakeDevice } from '../../../test/fakes/fakeDevice';
 import { createEmptyLists } from '../../storage/recordLists';
 import { MAIN_KEY } from '../../storage/storageKeys';
 import { updateDeviceState } from './deviceStateActions';

@@ -1,5 +1,3 @@
-import { buildCompletions, buildData, buildRepeatingTask } from '../../../test/factories';
-import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import {
   createDeviceWithSegments,
   HISTORY_DATES,
@@ -10,7 +8,13 @@ import {
   loadCompletionDates,
   ROUTINE,
   runStorageSync,
-} from '../../../test/storageHelpers';
+} from '../../../test/drivers/storageDriver';
+import {
+  buildCompletions,
+  buildData,
+  buildRepeatingTask,
+} from '../../../test/factories/plannerFactories';
+import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import { createEmptyLists } from '../../storage/recordLists';
 import { MAIN_KEY, REPLACED_COPY_KEY_PREFIX } from '../../storage/storageKeys';
 import type { AppContext } from '../appContext';

@@ -1,5 +1,3 @@
-import { buildTodo } from '../../../test/factories';
-import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import {
   buildLargeTodos,
   createDeviceWithSegments,
@@ -13,7 +11,9 @@ import {
   loadCompletionDates,
   ROUTINE,
   runStorageSync,
-} from '../../../test/storageHelpers';
+} from '../../../test/drivers/storageDriver';
+import { buildTodo } from '../../../test/factories/plannerFactories';
+import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import { DAILY_COPY_KEY, MAIN_KEY } from '../../storage/storageKeys';
 import { updateData } from '../appContext';
 import { selectCompletedTodoCount } from '../selectors';

@@ -1,9 +1,8 @@
-import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import {
   flushSubscribers,
   resumeAfterChange,
   startWithoutScreens,
-} from '../../../test/startWithoutScreens';
+} from '../../../test/drivers/startWithoutScreens';
 import {
   createDeviceWithSegments,
   HISTORY_DATES,
@@ -15,7 +14,8 @@ import {
   loadCompletionDates,
   ROUTINE,
   runStorageSync,
-} from '../../../test/storageHelpers';
+} from '../../../test/drivers/storageDriver';
+import { createFakeDevice, type FakeDevice } from '../../../test/fakes/fakeDevice';
 import { listDates } from '../../domain/dates/calendar';
 import { MAIN_KEY, SEGMENT_KEY_PREFIX } from '../../storage/storageKeys';
 import { loadHistory } from '../actions/historyActions';

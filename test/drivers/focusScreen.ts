@@ -1,4 +1,4 @@
-import type { DeviceOptions } from './fakes/fakeDevice';
+import type { DeviceOptions } from '../fakes/fakeDevice';
 import { pressButton, renderApp } from './renderApp';
 
 export const PILL_NAME = /^Open timer/;

@@ -1,13 +1,18 @@
-import { listDates } from '../src/domain/dates/calendar';
-import { concatRecords, listMonthRecords } from '../src/domain/history/history';
-import { SEGMENT_KEY_PREFIX } from '../src/storage/storageKeys';
-import { loadHistory } from '../src/store/actions/historyActions';
-import { loadStoredData } from '../src/store/actions/loadActions';
-import { refreshDailyCopy, saveChanges } from '../src/store/actions/saveActions';
-import { type AppContext, createAppContext } from '../src/store/appContext';
-import { buildCompletions, buildRecurrence, buildRepeatingTask, buildTodo } from './factories';
-import { createFakeDevice, type FakeDevice } from './fakes/fakeDevice';
-import type { StorageOperation } from './fakes/fakeKeyValueStore';
+import { listDates } from '../../src/domain/dates/calendar';
+import { concatRecords, listMonthRecords } from '../../src/domain/history/history';
+import { SEGMENT_KEY_PREFIX } from '../../src/storage/storageKeys';
+import { loadHistory } from '../../src/store/actions/historyActions';
+import { loadStoredData } from '../../src/store/actions/loadActions';
+import { refreshDailyCopy, saveChanges } from '../../src/store/actions/saveActions';
+import { type AppContext, createAppContext } from '../../src/store/appContext';
+import {
+  buildCompletions,
+  buildRecurrence,
+  buildRepeatingTask,
+  buildTodo,
+} from '../factories/plannerFactories';
+import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
+import type { StorageOperation } from '../fakes/fakeKeyValueStore';
 
 export const ROUTINE = buildRepeatingTask({
   recurrence: buildRecurrence({ startDate: '2026-12-01' }),

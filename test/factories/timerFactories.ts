@@ -1,4 +1,4 @@
-import type { TimerState } from '../src/domain/focus/timerState';
+import type { TimerState } from '../../src/domain/focus/timerState';
 
 /** A 25-minute focus phase that ends at `endsAt`, by default at 10:25 on 17 March 2027. */
 export function buildRunningTimer(overrides: Partial<TimerState> = {}): TimerState {

@@ -48,5 +48,3 @@ export function buildZip(files: Record<string, string | Uint8Array>): Uint8Array
 export function buildLoopZip(habits: HabitFixture[]): Uint8Array {
   return buildZip(buildLoopFiles(habits));
 }
-
-export async function ignoreProgress(): Promise<void> {}

@@ -1,4 +1,4 @@
-import type { DeviceOptions, FakeDevice } from './fakes/fakeDevice';
+import type { DeviceOptions, FakeDevice } from '../fakes/fakeDevice';
 import { pressButton, renderApp } from './renderApp';
 
 /** Launches the app, and opens Settings from Today's header. */

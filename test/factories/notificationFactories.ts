@@ -1,6 +1,4 @@
-import { Platform } from 'react-native';
-
-import type { LocalNotification } from '../src/services/notifier/notifier';
+import type { LocalNotification } from '../../src/services/notifier/notifier';
 
 export const ALARM: LocalNotification = {
   id: 'reminder:2027-03-03:task',
@@ -27,9 +25,4 @@ export const PHASE_END: LocalNotification = {
 export function buildContent(notification: LocalNotification) {
   const { title, body } = notification;
   return { title, body, data: { notification: JSON.stringify(notification) } };
-}
-
-/** Defines the tests only under the Jest preset of `platform`. */
-export function describeOnPlatform(platform: 'android' | 'ios', defineTests: () => void): void {
-  if (Platform.OS === platform) describe(platform, defineTests);
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
-import { App } from '../src/App';
-import { createFakeDevice, type DeviceOptions, type FakeDevice } from './fakes/fakeDevice';
+import { App } from '../../src/App';
+import { createFakeDevice, type DeviceOptions, type FakeDevice } from '../fakes/fakeDevice';
 
 /** Longer than every debounce and animation, and shorter than a countdown's one-second tick. */
 const SETTLE_MS = 800;

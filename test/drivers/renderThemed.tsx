@@ -1,9 +1,9 @@
-import '../src/i18n';
+import '../../src/i18n';
 
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { AppThemeProvider } from '../src/theme/AppThemeProvider';
+import { AppThemeProvider } from '../../src/theme/AppThemeProvider';
 
 /** Renders one shared control without the store or navigation. */
 export function renderThemed(element: ReactElement): void {

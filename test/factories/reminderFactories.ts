@@ -1,5 +1,5 @@
-import type { OneTimeTask, RepeatingTask } from '../src/domain/tasks/task';
-import { buildRepeatingTask, buildTodo } from './factories';
+import type { OneTimeTask, RepeatingTask } from '../../src/domain/tasks/task';
+import { buildRepeatingTask, buildTodo } from './plannerFactories';
 
 const REMINDER_FIELDS = { startTime: '09:00', reminderEnabled: true, reminderOffsetMin: 10 };
 

@@ -1,7 +1,7 @@
-import { startSubscribers } from '../src/startSubscribers';
-import { loadStoredData } from '../src/store/actions/loadActions';
-import { createAppContext } from '../src/store/appContext';
-import type { FakeDevice } from './fakes/fakeDevice';
+import { startSubscribers } from '../../src/startSubscribers';
+import { loadStoredData } from '../../src/store/actions/loadActions';
+import { createAppContext } from '../../src/store/appContext';
+import type { FakeDevice } from '../fakes/fakeDevice';
 
 /** Advances Jest's fake timers past a debounced run and one that it causes. */
 export async function flushSubscribers(): Promise<void> {

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
-import type { PlannerData } from '../src/domain/plannerData';
-import type { Task } from '../src/domain/tasks/task';
+import type { PlannerData } from '../../src/domain/plannerData';
+import type { Task } from '../../src/domain/tasks/task';
 
 // A naive model of the pending list. It shares no code with the planner.
 

@@ -1,5 +1,5 @@
-import { MAIN_KEY } from '../src/storage/storageKeys';
-import type { FakeDevice } from './fakes/fakeDevice';
+import { MAIN_KEY } from '../../src/storage/storageKeys';
+import type { FakeDevice } from '../fakes/fakeDevice';
 
 /** Parses the main key, which lacks the months that are in segments. */
 export function readStoredDocument(device: FakeDevice) {

@@ -1,16 +1,16 @@
-import { toEpochMs, toZonedNow } from '../src/domain/dates/zonedTime';
-import { addRecords, type HistoryRecords } from '../src/domain/history/history';
-import type { Completion, FocusSession } from '../src/domain/history/records';
-import { createEmptyData, type PlannerData } from '../src/domain/plannerData';
-import type { Settings } from '../src/domain/settings/settings';
+import { toEpochMs, toZonedNow } from '../../src/domain/dates/zonedTime';
+import { addRecords, type HistoryRecords } from '../../src/domain/history/history';
+import type { Completion, FocusSession } from '../../src/domain/history/records';
+import { createEmptyData, type PlannerData } from '../../src/domain/plannerData';
+import type { Settings } from '../../src/domain/settings/settings';
 import {
   createRecurrence,
   type OneTimeTask,
   type Recurrence,
   type RepeatingTask,
   type Task,
-} from '../src/domain/tasks/task';
-import { addTask } from '../src/domain/tasks/taskCollection';
+} from '../../src/domain/tasks/task';
+import { addTask } from '../../src/domain/tasks/taskCollection';
 
 export const REGIONAL_SETTINGS = { timeZone: 'Europe/London', weekStart: 1, use24h: true };
 

@@ -4,7 +4,7 @@ import { findChromium } from './scripts/findChromium';
 
 const PREVIEW_PORT = 8095;
 /** Set it to test a running `npm run dev` and skip the preview build. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 export default defineConfig({
   testDir: 'e2e',

@@ -95,11 +95,11 @@ export const STORAGE_SCENES: Scene[] = [
     name: 'render-error',
     async steps(page) {
       await page.evaluate(() => {
-        // The editor trims its title while it renders.
-        const { trim } = String.prototype;
-        String.prototype.trim = function trimOrThrow() {
-          if (String(this) === 'Meditate') throw new Error('Injected render failure.');
-          return trim.call(this);
+        // The editor serializes its draft while it renders.
+        const { stringify } = JSON;
+        JSON.stringify = (value, ...options) => {
+          if (value?.title === 'Meditate') throw new Error('Injected render failure.');
+          return stringify(value, ...options);
         };
       });
       await clickButtons(page, /^Meditate,/, 'Edit');

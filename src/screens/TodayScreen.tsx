@@ -47,8 +47,7 @@ export function TodayScreen(): ReactElement {
   return (
     <TabList
       data={tasks}
-      // The date is in the key so that a checkbox does not animate from another day's state.
-      keyExtractor={(task) => `${date} ${task.id}`}
+      keyExtractor={(task) => task.id}
       renderItem={({ item, index }) => (
         <DayRow task={item} date={date} isFirst={index === 0} isLast={index === tasks.length - 1} />
       )}

@@ -77,6 +77,8 @@ export const DayRow = memo(function DayRow({ task, date, ...position }: DayRowPr
           tag={getTag()}
           leadingControl={
             <TaskCheckbox
+              // A new checkbox does not animate from another day's state.
+              key={date}
               label={task.title}
               shape={task.kind === 'repeating' ? 'round' : 'square'}
               color={status === 'skipped' ? 'gray' : task.color}

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { toLocalDate } from '../domain/dates/zonedTime';
 import type { HistoryRecords } from '../domain/history/history';
+import type { FocusSession } from '../domain/history/records';
 import { isCompletedTodo, type Task } from '../domain/tasks/task';
 import { DocumentError } from './documentError';
 import { completionSchema, focusSessionSchema, skipSchema } from './schema/recordSchemas';
@@ -88,6 +89,10 @@ function parseTasks(items: unknown[], invalidItems: unknown[]): Task[] {
   return [...tasksById.values()];
 }
 
+function hasDate(session: v.InferOutput<typeof focusSessionSchema>): session is FocusSession {
+  return typeof session.date === 'string';
+}
+
 /** Validates record by record. `timeZone` dates a focus session that has no `date`. */
 export function parseRecordLists(lists: RecordLists, timeZone: string): ParsedRecords {
   const invalidRecords = createEmptyLists();
@@ -103,10 +108,9 @@ export function parseRecordLists(lists: RecordLists, timeZone: string): ParsedRe
       completedTodos: tasks.filter(isCompletedTodo),
       completions: parseItems(completionSchema, lists.completions, invalidRecords.completions),
       skips: parseItems(skipSchema, lists.skips, invalidRecords.skips),
-      focusSessions: sessions.map((session) => ({
-        ...session,
-        date: session.date ?? toLocalDate(session.startedAt, timeZone),
-      })),
+      focusSessions: sessions.map((session) =>
+        hasDate(session) ? session : { ...session, date: toLocalDate(session.startedAt, timeZone) },
+      ),
     },
     invalidRecords,
   };

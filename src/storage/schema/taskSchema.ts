@@ -71,7 +71,16 @@ const taskEntries = {
 /** A field that does not apply to the task's kind. */
 const unusedFieldSchema = v.fallback(v.null(), null);
 
+// To-dos come first: segments hold thousands of them, and each option that fails allocates an issue.
 export const taskSchema: v.GenericSchema<unknown, Task> = v.variant('kind', [
+  v.object({
+    ...taskEntries,
+    kind: v.literal('oneTime'),
+    recurrence: unusedFieldSchema,
+    paused: v.fallback(v.literal(false), false),
+    date: v.nullish(dateSchema, null),
+    completedAt: v.nullish(instantSchema, null),
+  }),
   v.object({
     ...taskEntries,
     ...scheduleEntries,
@@ -80,13 +89,5 @@ export const taskSchema: v.GenericSchema<unknown, Task> = v.variant('kind', [
     importedThroughDate: v.optional(dateSchema),
     date: unusedFieldSchema,
     completedAt: unusedFieldSchema,
-  }),
-  v.object({
-    ...taskEntries,
-    kind: v.literal('oneTime'),
-    recurrence: unusedFieldSchema,
-    paused: v.fallback(v.literal(false), false),
-    date: v.nullish(dateSchema, null),
-    completedAt: v.nullish(instantSchema, null),
   }),
 ]);

@@ -28,7 +28,6 @@ interface MonthGridProps {
   month: IsoMonth;
   onMonthChange: (month: IsoMonth) => void;
   weekStart: number;
-  minMonth?: IsoMonth;
   maxMonth?: IsoMonth;
   /** Also called for the dates that fill the first and last weeks. */
   renderDay: (date: IsoDate, isInMonth: boolean) => ReactNode;
@@ -45,7 +44,6 @@ export function MonthGrid({
   month,
   onMonthChange,
   weekStart,
-  minMonth,
   maxMonth,
   renderDay,
 }: MonthGridProps): ReactElement {
@@ -58,7 +56,6 @@ export function MonthGrid({
           label={t('common.calendar.previousMonth')}
           variant="plain"
           color="primary"
-          isDisabled={minMonth !== undefined && month <= minMonth}
           onPress={() => onMonthChange(addMonths(month, -1))}
         />
         <AppText

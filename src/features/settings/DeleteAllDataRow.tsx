@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ export function DeleteAllDataRow({ onDeleted }: { onDeleted: () => void }): Reac
   return (
     <>
       <MenuRow
-        icon={Trash}
+        icon={Trash2}
         tone="error"
         label={t('settings.data.deleteAll')}
         onPress={() => setIsDialogOpen(true)}

@@ -7,6 +7,7 @@ import { ICON_SIZES, RADII, SIZES, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useTextScaledWindow } from './layout/useTextScaledWindow';
 import { useEntranceStyle } from './motion/useEntranceStyle';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -24,6 +25,7 @@ interface ToastProps {
 export function Toast({ message, action, onExpire }: ToastProps): ReactElement {
   const { colors, shadows } = useAppTheme();
   const entranceStyle = useEntranceStyle();
+  const { isNarrow } = useTextScaledWindow();
   useAnnouncement(message);
 
   const timeoutMs = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
@@ -46,9 +48,11 @@ export function Toast({ message, action, onExpire }: ToastProps): ReactElement {
         },
       ]}
     >
-      <View style={[styles.disc, { backgroundColor: colors.primary }]}>
-        <Icon icon={Check} size="xs" color="onPrimary" isBold />
-      </View>
+      {!isNarrow && (
+        <View style={[styles.disc, { backgroundColor: colors.primary }]}>
+          <Icon icon={Check} size="xs" color="onPrimary" isBold />
+        </View>
+      )}
       <AppText variant="control" style={styles.message}>
         {message}
       </AppText>

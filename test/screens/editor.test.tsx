@@ -118,6 +118,18 @@ test('Save stores every field', async () => {
   ]);
 });
 
+test('Clear removes the start time and the duration', async () => {
+  const device = await editRoutine();
+
+  for (const rowName of [/^Start time/, /^Duration/]) {
+    await pressButton(rowName);
+    await pressButton('Clear');
+  }
+  await pressButton('Save');
+
+  expect(readStoredDocument(device).tasks).toMatchObject([{ startTime: null, durationMin: null }]);
+});
+
 test('the monthly pattern previews the last day of a shorter month', async () => {
   await renderApp();
   await startNewTask('Pay rent');

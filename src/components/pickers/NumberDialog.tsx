@@ -68,16 +68,11 @@ export function NumberDialog({
     onClose();
   }
 
-  function clearValue(): void {
-    onClear?.();
-    onClose();
-  }
-
   return (
     <Dialog
       title={title}
       onClose={onClose}
-      footer={<PickerActions onDone={submitValue} onClear={onClear && clearValue} />}
+      footer={<PickerActions onDone={submitValue} onClear={onClear} onClose={onClose} />}
     >
       <View style={styles.field}>
         <View style={styles.stepper}>

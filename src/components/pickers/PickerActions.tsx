@@ -7,10 +7,12 @@ import { Button } from '../Button';
 
 interface PickerActionsProps {
   onDone: () => void;
+  /** Followed by `onClose`. */
   onClear?: () => void;
+  onClose: () => void;
 }
 
-export function PickerActions({ onDone, onClear }: PickerActionsProps): ReactElement {
+export function PickerActions({ onDone, onClear, onClose }: PickerActionsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.actions}>
@@ -18,7 +20,10 @@ export function PickerActions({ onDone, onClear }: PickerActionsProps): ReactEle
         <Button
           variant="secondary"
           label={t('common.clear')}
-          onPress={onClear}
+          onPress={() => {
+            onClear();
+            onClose();
+          }}
           style={styles.button}
         />
       )}

@@ -57,16 +57,11 @@ export function TimePickerDialog({
     onClose();
   }
 
-  function clearTime(): void {
-    onClear?.();
-    onClose();
-  }
-
   return (
     <Dialog
       title={title}
       onClose={onClose}
-      footer={<PickerActions onDone={submitTime} onClear={onClear && clearTime} />}
+      footer={<PickerActions onDone={submitTime} onClear={onClear} onClose={onClose} />}
     >
       <View
         style={[

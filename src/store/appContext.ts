@@ -50,5 +50,8 @@ export function updateData(
   update: (data: PlannerData, now: ZonedNow) => PlannerData,
 ): void {
   const now = refreshNow(context);
-  context.store.setState((state) => ({ data: update(state.data, now) }));
+  const { data } = context.store.getState();
+  const updatedData = update(data, now);
+  // Any state update runs every mounted selector.
+  if (updatedData !== data) context.store.setState({ data: updatedData });
 }

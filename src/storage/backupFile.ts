@@ -9,9 +9,7 @@ import { type ParsedDocument, parseDocument, toDocument } from './document';
 import { DocumentError, parseJson } from './documentError';
 import { countListItems } from './recordLists';
 import { countSchema } from './schema/primitives';
-
-/** A UTF-16 code unit takes at most three bytes in UTF-8. */
-const MAX_BYTES_PER_CODE_UNIT = 3;
+import { fitsInBytes } from './utf8Size';
 
 export type BackupErrorCode =
   | 'empty'
@@ -74,9 +72,7 @@ export function serializeBackup(backup: Backup): string {
     unreadableMonths: backup.unreadableMonths,
     unreadableRecordCount: countUnreadableRecords(backup),
   });
-  if (text.length * MAX_BYTES_PER_CODE_UNIT > MAX_FILE_BYTES) {
-    assertBackupSize(new TextEncoder().encode(text).length);
-  }
+  if (!fitsInBytes(text, MAX_FILE_BYTES)) throw new BackupError('tooLarge');
   return text;
 }
 

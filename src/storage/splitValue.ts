@@ -3,11 +3,11 @@ import * as v from 'valibot';
 import { DocumentError, parseJson } from './documentError';
 import type { KeyValueStore } from './keyValueStore';
 import type { StorageContext } from './storageContext';
+import { fitsInBytes, MAX_BYTES_PER_CODE_UNIT } from './utf8Size';
 
 /** Android writes a larger value, but on some devices cannot read it back. */
 const MAX_VALUE_BYTES = 1_000_000;
-/** A UTF-16 code unit takes at most three bytes in UTF-8. */
-const MAX_PART_LENGTH = Math.floor(MAX_VALUE_BYTES / 3);
+const MAX_PART_LENGTH = Math.floor(MAX_VALUE_BYTES / MAX_BYTES_PER_CODE_UNIT);
 /**
  * On iOS, AsyncStorage keeps a shorter value in its index file, and deletes the previous value's
  * own file before it writes the index. Padding with spaces keeps every overwrite atomic.
@@ -23,10 +23,6 @@ export interface StoredValue {
   json: unknown;
   /** Empty unless the value is split. */
   partKeys: string[];
-}
-
-function fitsInOneValue(text: string): boolean {
-  return text.length <= MAX_PART_LENGTH || new TextEncoder().encode(text).length <= MAX_VALUE_BYTES;
 }
 
 function splitText(text: string): string[] {
@@ -64,7 +60,7 @@ export async function writeJson(
   json: object,
 ): Promise<string[]> {
   const text = JSON.stringify(json);
-  if (fitsInOneValue(text)) {
+  if (fitsInBytes(text, MAX_VALUE_BYTES)) {
     await keyValueStore.setItem(key, text.padEnd(MIN_VALUE_LENGTH));
     return [];
   }

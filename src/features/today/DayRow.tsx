@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TaskCheckbox } from '../../components/TaskCheckbox';
 import type { IsoDate } from '../../domain/dates/calendar';
-import { isInProgress } from '../../domain/tasks/dayPlan';
+import { isDatedBefore, isInProgress } from '../../domain/tasks/dayPlan';
 import type { Task } from '../../domain/tasks/task';
 import { getTaskStatus } from '../../domain/tasks/taskStatus';
 import { formatShortDate, joinFacts } from '../../i18n/format';
@@ -43,7 +43,7 @@ export const DayRow = memo(function DayRow({ task, date, ...position }: DayRowPr
   );
 
   const isDone = status === 'done';
-  const overdueDate = task.date !== null && task.date < date ? task.date : null;
+  const overdueDate = isDatedBefore(task, date) ? task.date : null;
   const canChangeCompletion = task.kind === 'oneTime' || date <= today || isDone;
   const completionCommand = createCompletionCommand(context, task, date, status);
 

@@ -3,10 +3,9 @@ import * as v from 'valibot';
 import { TASK_COLORS } from '../../domain/tasks/task';
 import type { WidgetSnapshot } from '../../domain/widget/widgetSnapshot';
 import type { KeyValueStore } from '../../storage/keyValueStore';
+import { countSchema } from '../../storage/schema/primitives';
 
 const SNAPSHOTS_KEY = 'dayrung:widget';
-
-const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 const itemSchema = v.object({
   title: v.string(),
